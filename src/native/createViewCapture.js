@@ -1,0 +1,13 @@
+import {captureRef} from 'react-native-view-shot';
+import {toPath} from './fileUri';
+
+export const createViewCapture = ({fileStore, crypto}) => ({
+  captureView: async (viewRef, {widthPx, heightPx}) => {
+    const options = {format: 'png', width: widthPx, height: heightPx, sizeUnit: 'px'};
+    const uri = await captureRef(viewRef, options);
+    // Android can write to the external cache, which the share sheet's provider does not serve.
+    const path = `${fileStore.cacheDirectory}/nearkeep-${crypto.randomUuid()}.png`;
+    await fileStore.move(toPath(uri), path);
+    return path;
+  },
+});
