@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const backupActivitySlice = createSlice({
+  name: 'backupActivity',
+  initialState: {},
+  reducers: {},
+});

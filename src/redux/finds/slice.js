@@ -1,0 +1,3 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const findsSlice = createSlice({name: 'finds', initialState: {}, reducers: {}});

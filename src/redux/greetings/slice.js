@@ -1,0 +1,3 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const greetingsSlice = createSlice({name: 'greetings', initialState: [], reducers: {}});

@@ -1,0 +1,3 @@
+export const selectProfile = state => state.profile;
+
+export const selectIsOnboarded = state => state.profile?.isOnboarded ?? false;

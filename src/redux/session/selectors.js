@@ -1,0 +1,1 @@
+export const selectIsLoaded = state => state.session.loadStatus === 'ready';
