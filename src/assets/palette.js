@@ -1,0 +1,63 @@
+/** Colors that are the same in both schemes. `accent` and `secondary` are never used for text. */
+export const BRAND_COLORS = {
+  brand: '#C2452A',
+  brandDark: '#A83A21',
+  accent: '#E05E3F',
+  accentLight: '#F08A6C',
+  secondary: '#EBB3A9',
+  white: '#FFFFFF',
+  black: '#000000',
+  onHeader: '#FFFFFF',
+  headerContainer: 'rgba(0, 0, 0, 0.16)',
+  scrim: 'rgba(20, 10, 8, 0.55)',
+};
+
+export const LIGHT_COLORS = {
+  ...BRAND_COLORS,
+  header: '#C2452A',
+  primary: '#C2452A',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#FBE6DF',
+  onPrimaryContainer: '#A83A21',
+  background: '#FAF6F2',
+  surface: '#FFFFFF',
+  text: '#2B211E',
+  secondaryText: '#73655F',
+  divider: '#ECE3DC',
+  outline: '#998A83',
+  neutral: '#62554F',
+  neutralContainer: '#ECE3DC',
+  success: '#1F6F54',
+  successContainer: '#E1F3EA',
+  warning: '#7A4B00',
+  warningContainer: '#FDF0D5',
+  error: '#B3261E',
+  onError: '#FFFFFF',
+  errorContainer: '#FCE4E1',
+};
+
+export const DARK_COLORS = {
+  ...BRAND_COLORS,
+  header: '#4A2117',
+  primary: '#FF9A7D',
+  onPrimary: '#2B1109',
+  primaryContainer: '#3D231C',
+  onPrimaryContainer: '#FF9A7D',
+  background: '#171211',
+  surface: '#241C1A',
+  text: '#F6EEEA',
+  secondaryText: '#B5A59E',
+  divider: '#372C29',
+  outline: '#80706A',
+  neutral: '#B5A59E',
+  neutralContainer: '#372C29',
+  success: '#7FD9B4',
+  successContainer: '#16332A',
+  warning: '#F3C879',
+  warningContainer: '#3A2C10',
+  error: '#FFB4AB',
+  onError: '#3B0906',
+  errorContainer: '#44201C',
+};
+
+export const AVATAR_COLORS = ['#2F7D78', '#3D6FB0', '#7A5AA6', '#B0446E', '#9A6512', '#55782F'];

@@ -1,0 +1,15 @@
+import {View} from 'react-native';
+
+import {createStylesHook} from '../theme/createStylesHook';
+
+const Divider = ({style}) => {
+  const styles = useStyles();
+
+  return <View style={[styles.divider, style]} />;
+};
+
+const useStyles = createStylesHook(({colors}) => ({
+  divider: {height: 1, marginHorizontal: 14, backgroundColor: colors.divider},
+}));
+
+export default Divider;

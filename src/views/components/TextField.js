@@ -1,0 +1,133 @@
+import {useState} from 'react';
+import {TextInput, View} from 'react-native';
+
+import {CONTROL_HEIGHT, RADII, SPACING} from '../../assets/dimensions';
+import {countGraphemes, exceedsLength} from '../../domain/text';
+import {useTextStyle} from '../hooks/useTextStyle';
+import {createStylesHook} from '../theme/createStylesHook';
+import {useTheme} from '../theme/useTheme';
+import Icon from './Icon';
+import Text from './Text';
+
+/**
+ * A controlled input. An edit that would exceed `maxGraphemeCount` is refused with a message, and
+ * the text stays as it was. Other props, including `ref`, go to the TextInput.
+ */
+const TextField = ({
+  label,
+  isLabelHidden = false,
+  value,
+  onChangeText,
+  error,
+  hint,
+  maxGraphemeCount,
+  icon,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) => {
+  const styles = useStyles();
+  const {colors, isDark} = useTheme();
+  const {font, maxFontSizeMultiplier} = useTextStyle('body');
+  const [isFocused, setIsFocused] = useState(false);
+  const [isEditRefused, setIsEditRefused] = useState(false);
+  const errorText = isEditRefused ? `Up to ${maxGraphemeCount} characters fit here.` : error;
+  const hasCounter = maxGraphemeCount !== undefined;
+
+  const changeText = text => {
+    const isTooLong = hasCounter && exceedsLength(text, maxGraphemeCount);
+    setIsEditRefused(isTooLong);
+    if (!isTooLong) {
+      onChangeText(text);
+    }
+  };
+
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="overline" color="secondaryText" style={styles.label}>
+          {label}
+        </Text>
+      )}
+      <View style={[styles.box, isFocused && styles.focused, Boolean(errorText) && styles.invalid]}>
+        {icon && <Icon name={icon} size={20} color="secondaryText" style={styles.icon} />}
+        <TextInput
+          aria-label={label}
+          value={value}
+          onChangeText={changeText}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          placeholderTextColor={colors.secondaryText}
+          selectionColor={colors.accent}
+          style={[
+            styles.input,
+            // A line height misaligns a single-line input on iOS.
+            inputProps.multiline ? [font, styles.multiline] : {...font, lineHeight: undefined},
+          ]}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      {Boolean(errorText || hint || hasCounter) && (
+        <View style={styles.footer}>
+          <Text
+            role={errorText ? 'alert' : undefined}
+            aria-live="polite"
+            variant="caption"
+            color={errorText ? 'error' : 'secondaryText'}
+            style={styles.message}
+          >
+            {errorText || hint}
+          </Text>
+          {hasCounter && (
+            <Text variant="caption" color="secondaryText">
+              {`${countGraphemes(value)} / ${maxGraphemeCount}`}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(({colors}) => ({
+  field: {gap: 6},
+  label: {marginTop: SPACING.xs, marginHorizontal: SPACING.xs},
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1.5,
+    borderRadius: RADII.button,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  focused: {borderColor: colors.primary},
+  invalid: {borderColor: colors.error},
+  icon: {marginLeft: SPACING.md, marginRight: -SPACING.xs},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: CONTROL_HEIGHT - 3,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.md,
+    color: colors.text,
+    // The border of the box is the focus indicator.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: {minHeight: 92, maxHeight: 220, textAlignVertical: 'top'},
+  footer: {flexDirection: 'row', gap: SPACING.md, marginHorizontal: SPACING.xs},
+  message: {flex: 1},
+}));
+
+export default TextField;

@@ -1,0 +1,28 @@
+import ListCard from '../components/ListCard';
+import Screen from '../components/Screen';
+import SectionLabel from '../components/SectionLabel';
+import DeleteAllDataRow from './DeleteAllDataRow';
+import DetectionRow from './DetectionRow';
+import NotificationsRow from './NotificationsRow';
+import ProfileCard from './ProfileCard';
+import RegenerateCodeRow from './RegenerateCodeRow';
+
+const SettingsScreen = () => (
+  <Screen isTab title="Settings">
+    <ProfileCard />
+    <SectionLabel>Moments</SectionLabel>
+    <ListCard>
+      <DetectionRow />
+      <NotificationsRow />
+    </ListCard>
+    <SectionLabel>Privacy</SectionLabel>
+    <ListCard>
+      <RegenerateCodeRow />
+    </ListCard>
+    <ListCard>
+      <DeleteAllDataRow />
+    </ListCard>
+  </Screen>
+);
+
+export default SettingsScreen;
