@@ -96,9 +96,9 @@ export const createAddressCache = ({now}) => {
         .filter(entry => entry.reportedAt >= timeMs && now() >= entry.ignoredUntil)
         .map(entry => entry.address),
 
-    removeConnection: connectionId =>
+    removePeers: matchesKey =>
       listEntries()
-        .filter(entry => entry.key?.connectionId === connectionId)
+        .filter(entry => entry.key !== null && matchesKey(entry.key))
         .forEach(entry => entries.delete(entry.address)),
 
     clear: () => entries.clear(),

@@ -87,29 +87,34 @@ export const createDetector = (services, {onSighting, onMessage, onRssi, onScanE
     deadlines.requestEvaluation();
   };
 
-  const setKeys = ({deviceSecret, keys}) => {
-    const addedKeys = subtractKeys(keys, keyring.listKeys());
-    const changedKeys = [...addedKeys, ...subtractKeys(keyring.listKeys(), keys)];
-    keyring.setSecrets({deviceSecret, keys});
-
-    for (const {connectionId, secretId} of changedKeys) {
-      sightingTimes.delete(secretId);
-      linkPolicy.removeConnection(connectionId);
-      if (!keys.some(key => key.connectionId === connectionId)) {
-        messenger.cancelMessages({connectionId});
-      }
-    }
-    // A new address makes peers discard what they cached about this phone.
-    if (changedKeys.length > 0) {
+  const removeKey = ({connectionId, secretId}) => {
+    sightingTimes.delete(secretId);
+    linkPolicy.removePeers(key => key.secretId === secretId);
+    peripheral.removeKey(secretId);
+    if (!keyring.listKeys().some(key => key.connectionId === connectionId)) {
+      messenger.cancelMessages({connectionId});
+      // A new address ends the period in which the peer counts advertisements as sightings.
       advertiser.stop();
     }
-    if (addedKeys.length > 0) {
-      linkPolicy.clearAddresses();
-      scanner.requestRestart();
-    }
-    if (addedKeys.some(key => key.isPending)) {
+  };
+
+  const addKey = ({connectionId, isPending}) => {
+    // During Reconnect, a link under the old key would prevent a handshake under the new one.
+    linkPolicy.removePeers(key => key.connectionId === connectionId);
+    linkPolicy.clearAddresses();
+    scanner.requestRestart();
+    // A new address ends the period in which the peer ignores this phone.
+    advertiser.stop();
+    if (isPending) {
       pairingEndsAt = deadlines.now() + PAIRING_LOW_LATENCY_MS;
     }
+  };
+
+  const setKeys = ({deviceSecret, keys}) => {
+    const previousKeys = keyring.listKeys();
+    keyring.setSecrets({deviceSecret, keys});
+    subtractKeys(previousKeys, keys).forEach(removeKey);
+    subtractKeys(keys, previousKeys).forEach(addKey);
     applyActivity();
   };
 

@@ -36,9 +36,11 @@ export const createLink = (context, {address, connectTimeoutMs, onClose}) => {
   let ping = {messageId: 0, rssi: null};
 
   const enterState = (state, timeoutMs = Infinity) => {
-    link.state = state;
-    timeoutAt = deadlines.now() + timeoutMs;
-    deadlines.requestEvaluation();
+    if (link.state !== LinkState.CLOSED) {
+      link.state = state;
+      timeoutAt = deadlines.now() + timeoutMs;
+      deadlines.requestEvaluation();
+    }
   };
 
   const close = outcome => {

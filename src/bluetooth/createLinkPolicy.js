@@ -17,15 +17,15 @@ export const createLinkPolicy = (context, {advertiser, scanner, isMeasuringRssi}
   const addressCache = createAddressCache(deadlines);
   // By address: {link, isKept, isNoMatchValid}. isKept is null until the handshake completes.
   const records = new Map();
-  // By connection id: {address, expiresAt} of a link that iOS lost.
+  // By connection id: {key, address, expiresAt} of a link that iOS lost.
   const pendingConnects = new Map();
   let attemptAddress = null;
 
   const listRecords = () => [...records.values()];
-  const listLinks = connectionId =>
+  const listLinks = matchesKey =>
     listRecords()
       .map(record => record.link)
-      .filter(link => link.key?.connectionId === connectionId);
+      .filter(link => link.key !== null && matchesKey(link.key));
 
   // A phone that peers cannot see, or that sleeps without Bluetooth events, has to keep its links.
   const keepsLinks = () => isIos || !advertiser.canAdvertise();
@@ -53,6 +53,7 @@ export const createLinkPolicy = (context, {advertiser, scanner, isMeasuringRssi}
       addressCache.recordFailure(address);
       if (isIos && isKept) {
         pendingConnects.set(key.connectionId, {
+          key,
           address,
           expiresAt: deadlines.now() + PENDING_CONNECT_LIFETIME_MS,
         });
@@ -74,7 +75,7 @@ export const createLinkPolicy = (context, {advertiser, scanner, isMeasuringRssi}
     }
     cancelPendingConnect(connectionId);
     // The newer link replaces the older one, because its address is the peer's current one.
-    listLinks(connectionId)
+    listLinks(key => key.connectionId === connectionId)
       .filter(other => other !== link)
       .forEach(other => other.close(LinkOutcome.COMPLETED));
     addressCache.recordMatch(link.address, link.key, {isTrusted: false});
@@ -122,6 +123,12 @@ export const createLinkPolicy = (context, {advertiser, scanner, isMeasuringRssi}
     }
   };
 
+  const removePeers = matchesKey => {
+    pendingConnects.forEach(({key}) => matchesKey(key) && cancelPendingConnect(key.connectionId));
+    listLinks(matchesKey).forEach(link => link.close(LinkOutcome.CANCELLED));
+    addressCache.removePeers(matchesKey);
+  };
+
   return {
     handleAdvertisement: advertisement => {
       const trustedKey = addressCache.recordAdvertisement(advertisement);
@@ -144,7 +151,7 @@ export const createLinkPolicy = (context, {advertiser, scanner, isMeasuringRssi}
       }
     },
 
-    findEndpoint: connectionId => listLinks(connectionId).at(-1),
+    findEndpoint: connectionId => listLinks(key => key.connectionId === connectionId).at(-1),
 
     listLinkedConnectionIds: () =>
       listRecords()
@@ -164,14 +171,10 @@ export const createLinkPolicy = (context, {advertiser, scanner, isMeasuringRssi}
       });
     },
 
-    removeConnection: connectionId => {
-      cancelPendingConnect(connectionId);
-      listLinks(connectionId).forEach(link => link.close(LinkOutcome.CANCELLED));
-      addressCache.removeConnection(connectionId);
-    },
+    removePeers,
 
     reset: () => {
-      pendingConnects.clear();
+      removePeers(() => true);
       listRecords().forEach(({link}) => link.close(LinkOutcome.CANCELLED));
       addressCache.clear();
     },

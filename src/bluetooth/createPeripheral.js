@@ -149,6 +149,10 @@ export const createPeripheral = ({
       ),
     ],
 
+    removeKey: secretId => {
+      endpoints = endpoints.filter(endpoint => endpoint.key.secretId !== secretId);
+    },
+
     closeChannels: () => {
       endpoints = [];
     },
