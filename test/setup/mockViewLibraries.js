@@ -6,7 +6,9 @@ jest.mock(
 );
 
 // @react-navigation/stack reads the deprecated InteractionManager on import.
-jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
-  __esModule: true,
-  default: () => {},
-}));
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    printWarning(message, ...details);
+  }
+};
