@@ -12,14 +12,15 @@ export const createAdvertiser = ({radio, deadlines}, peripheral) => {
     const newSession = {restartAt: Infinity};
     session = newSession;
     const onFrame = frame => session === newSession && peripheral.handleFrame(frame);
-    try {
-      await radio.startAdvertising({onFrame});
-      canAdvertise = true;
-    } catch {
-      canAdvertise = false;
-      newSession.restartAt = deadlines.now() + RETRY_INTERVAL_MS;
+    const hasStarted = await radio.startAdvertising({onFrame}).then(
+      () => true,
+      () => false,
+    );
+    if (session === newSession) {
+      canAdvertise = hasStarted;
+      session.restartAt = hasStarted ? Infinity : deadlines.now() + RETRY_INTERVAL_MS;
+      deadlines.requestEvaluation();
     }
-    deadlines.requestEvaluation();
   };
 
   return {
