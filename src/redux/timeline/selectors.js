@@ -1,0 +1,99 @@
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {getConnectionName, isConnected} from '../../domain/connections';
+import {groupMoments, listConnectionIds} from '../../domain/groups';
+import {getMomentMonthKey} from '../../domain/moments';
+import {getDayIndex, getDayKey} from '../../domain/time';
+import {compareByStart} from '../../domain/totals';
+import {selectConnection, selectConnections} from '../connections/selectors';
+import {filterByConnection, selectMonthMoments, selectMonths} from '../moments/selectors';
+import {selectCurrentMoments} from '../presence/selectors';
+
+/** The number of months that Timeline loads at a time. */
+export const PAGE_MONTH_COUNT = 2;
+
+const getStartDayIndex = moment => getDayIndex(moment.startAt, moment.startOffsetMinutes);
+
+// An item keeps its identity while its moments do, so a change renders only its own row.
+const getHeadingItem = weakMapMemoize(monthKey => ({type: 'heading', key: monthKey, monthKey}));
+const getCardItem = weakMapMemoize((isFirstOfDay, ...moments) => ({
+  type: 'card',
+  key: moments[0].id,
+  dayIndex: getStartDayIndex(moments[0]),
+  isFirstOfDay,
+  moments,
+}));
+
+const listMonthItems = weakMapMemoize((moments, monthKey) => {
+  const groups = groupMoments(moments.filter(moment => moment.state === 'closed')).reverse();
+  const cardItems = groups.map((group, index) => {
+    const isFirstOfDay =
+      index === 0 || getStartDayIndex(group[0]) !== getStartDayIndex(groups[index - 1][0]);
+    return getCardItem(isFirstOfDay, ...group);
+  });
+  return cardItems.length > 0 ? [getHeadingItem(monthKey), ...cardItems] : [];
+});
+
+/** The headings and cards of the closed moments in the newest `monthCount` months. */
+export const selectTimelineItems = createSelector(
+  [
+    (state, connectionId) => selectMonths(state, connectionId),
+    (state, connectionId, monthCount = PAGE_MONTH_COUNT) => monthCount,
+  ],
+  (months, monthCount) =>
+    months.slice(0, monthCount).flatMap(month => listMonthItems(month.moments, month.monthKey)),
+);
+
+/** The months that have a moment with one person or, without an id, anyone. Newest first. */
+export const selectTimelineMonthKeys = createSelector([selectMonths], months =>
+  months.map(month => month.monthKey),
+);
+
+/** The card items of the open moments with one person or, without an id, anyone. Newest first. */
+export const selectOngoingItems = (state, connectionId) => {
+  const moments = selectCurrentMoments(state).filter(
+    moment => moment.state === 'open' && (!connectionId || moment.connectionId === connectionId),
+  );
+  return groupMoments(moments.sort(compareByStart))
+    .reverse()
+    .map(group => getCardItem(false, ...group));
+};
+
+const getMonthGroups = weakMapMemoize(groupMoments);
+
+/** The other people's moments in the group of `moment`. */
+export const selectCompanionMoments = (state, moment) =>
+  getMonthGroups(selectMonthMoments(state, getMomentMonthKey(moment)))
+    .find(group => group.includes(moment))
+    ?.filter(member => member.connectionId !== moment.connectionId) ?? [];
+
+const countMomentsByDay = weakMapMemoize(moments => {
+  const countsByDay = {};
+  for (const {startAt, startOffsetMinutes} of moments) {
+    const dayKey = getDayKey(startAt, startOffsetMinutes);
+    countsByDay[dayKey] = (countsByDay[dayKey] ?? 0) + 1;
+  }
+  return countsByDay;
+});
+
+export const selectFilteredMonthMoments = (state, monthKey, connectionId) =>
+  filterByConnection(selectMonthMoments(state, monthKey), connectionId);
+
+/** The number of moments by yyyy-mm-dd key, for the days of a month that have one. */
+export const selectMomentCountsByDay = (state, monthKey, connectionId) =>
+  countMomentsByDay(selectFilteredMonthMoments(state, monthKey, connectionId));
+
+/** The people who can have moments: everyone whose pairing was confirmed. */
+export const selectTimelineConnections = createSelector([selectConnections], connections =>
+  connections.filter(connection => connection.state !== 'pending'),
+);
+
+/** The people with whom the user can add a missed moment. */
+export const selectConnectedPeople = createSelector([selectConnections], connections =>
+  connections.filter(isConnected),
+);
+
+export const selectMomentNames = (state, moments) =>
+  listConnectionIds(moments).flatMap(connectionId => {
+    const connection = selectConnection(state, connectionId);
+    return connection ? getConnectionName(connection) : [];
+  });
