@@ -1,0 +1,3 @@
+import {useSyncExternalStore} from 'react';
+
+export const useStoreState = store => useSyncExternalStore(store.subscribe, store.getState);

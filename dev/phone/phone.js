@@ -1,0 +1,2 @@
+/** This iframe's operating system, which lives in the parent page. See panel/createPhone.js. */
+export const phone = window.parent.preview.phones[window.name];

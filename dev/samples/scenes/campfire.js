@@ -1,0 +1,31 @@
+import {flame, forest, pine, ridge, seatedPerson, stars} from './figures';
+import {band, circle, ellipse, fill, glow, gradient, rect, repeat, scatter, stroke} from './shapes';
+
+export const drawCampfire = random => [
+  band(0, 230, '#0c1236', '#27306b', '#6a4a86'),
+  glow(290, 40, 150, '#7f8bea', 0.35),
+  stars(random, 190, 170),
+  stroke('M86 34l34 14', '#ffffffaa', 0.8),
+  ridge(random, 165, 20, '#282859', '#1b1b40'),
+  forest(random, 60, [0, 208, 400, 222], 52, '#11152f'),
+  band(212, 300, '#1c1730', '#2b1a26'),
+  glow(205, 240, 150, '#ff8a3c', 0.75),
+  gradient('M262 240l48-72 66 72Z', '#f7a846', '#d9642f'),
+  fill('M310 168l66 72 22-10-52-58Z', '#8f3d2a'),
+  fill('M292 240l18-52 22 52Z', '#ffe6a0'),
+  stroke('M182 262l46-12M184 250l44 13', '#4a2518', 7),
+  flame(192, 254, 1.6, '#ee5526'),
+  flame(218, 254, 1.8, '#ee5526'),
+  flame(204, 256, 2.9, '#ff8a2b'),
+  flame(204, 256, 1.9, '#ffc94d'),
+  flame(204, 256, 1, '#fff5cf'),
+  repeat(7, i => ellipse(175 + i * 10, 262 + 6 * Math.sin(i / 1.9), 6, 4, '#55414a')),
+  scatter(random, 22, [185, 135, 228, 200], (x, y) => circle(x, y, random(0.4, 1.1), '#ffcb66')),
+  rect(76, 272, 92, 11, '#2a1618', 5),
+  seatedPerson(104, 275, 1.7, '#7c2f33', {darkColor: '#150f1e'}),
+  seatedPerson(138, 275, 1.6, '#2f4560', {darkColor: '#150f1e', hasLongHair: true}),
+  stroke('M152 250l34-22', '#c79a66'),
+  rect(184, 224, 6, 5, '#fff', 1.5),
+  pine(14, 300, 200, '#090b1d'),
+  pine(398, 304, 150, '#090b1d'),
+];

@@ -1,0 +1,32 @@
+import {bird, cloud, ripples, standingPerson, stars} from './figures';
+import {band, fill, glow, gradient, rect, stroke} from './shapes';
+
+export const drawLighthouse = random => [
+  band(0, 200, '#2d4a86', '#b884a6', '#ffc78e'),
+  stars(random, 30, 60),
+  cloud(70, 150, 1.2, '#ffdcc077'),
+  cloud(360, 122, 0.9, '#ffdcc066'),
+  gradient('M226 76L0 30V116Z', '#fff2c010', '#fff2c070', '#fff2c010'),
+  band(194, 300, '#d99a95', '#3d5a8f', '#1c3560'),
+  ripples(random, 70, [0, 198, 400, 298], '#ffe2c255'),
+  fill('M112 300l22-48 26-12 14-36 226-10V300Z', '#3a3350'),
+  fill('M160 240l14-36 40 4-16 44-28 48h-30Z', '#554662'),
+  gradient('M168 208q50-26 120-24t112 4v26q-120-8-232-6Z', '#688a58', '#39564a'),
+  fill('M208 196l8-106h20l8 106Z', '#fff5ea'),
+  fill('M214.5 110h23l1.5 20h-26ZM211.5 150h29l1.5 20h-32Z', '#d6452f'),
+  fill('M230 90h6l8 106h-11Z', '#2d2a5522'),
+  glow(226, 76, 52, '#ffe9a8'),
+  rect(218, 68, 16, 18, '#fff4c4'),
+  rect(211, 85, 30, 5, '#332c48', 1),
+  fill('M214 69l12-13 12 13Z', '#d6452f'),
+  rect(222, 182, 8, 14, '#332c48', 3),
+  rect(254, 172, 44, 22, '#f6e6da'),
+  fill('M249 173l10-14h34l10 14Z', '#b23c2e'),
+  rect(262, 178, 8, 8, '#ffcd66'),
+  rect(282, 178, 8, 8, '#ffcd66'),
+  standingPerson(184, 204, 0.36, '#f2b134'),
+  standingPerson(193, 201, 0.34, '#d6452f'),
+  stroke('M96 296q16-8 24-20t18-24', '#ffffffaa', 3),
+  bird(96, 128, '#3a3350'),
+  bird(120, 140, '#3a3350'),
+];

@@ -1,0 +1,8 @@
+import {closeBrowser, closePages} from './chromium';
+
+afterEach(async () => {
+  const problems = await closePages();
+  expect(problems).toEqual([]);
+});
+
+afterAll(closeBrowser);
