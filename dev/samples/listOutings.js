@@ -69,6 +69,11 @@ const assignNotes = (outings, notes) => {
   const step = Math.ceil(others.length / Math.max(1, notes.length - featured.length));
   [...featured, ...others.filter((_, index) => index % step === 0)].forEach((outing, index) => {
     outing.note = notes[index];
+    // Two noted outings in three are favorites with photos, so that most books have a cover.
+    if (!outing.isFeatured && index % 3 !== 2) {
+      outing.favorite = true;
+      outing.scenes = outing.activity.scenes.slice(0, 1 + (index % 2));
+    }
   });
 };
 
