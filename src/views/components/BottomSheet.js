@@ -1,5 +1,5 @@
 import {useEffect, useRef} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
 
 import {RADII, SPACING} from '../../assets/dimensions';
@@ -18,13 +18,14 @@ const BottomSheet = ({isVisible, title, subtitle, footer, onClose, children}) =>
   const sheetRef = useRef(null);
   const isMotionReduced = useReducedMotion();
   const isLocked = useIsLocked();
+  const {height: windowHeight} = useWindowDimensions();
   const isShown = isVisible && !isLocked;
 
   useEffect(() => {
     if (isShown) {
       sheetRef.current.show();
     }
-  }, [isShown]);
+  }, [isShown, windowHeight]);
 
   if (!isShown) {
     return null;
@@ -32,6 +33,8 @@ const BottomSheet = ({isVisible, title, subtitle, footer, onClose, children}) =>
 
   return (
     <ActionSheet
+      // ActionSheet keeps its old position when the window is resized, as in split screen.
+      key={windowHeight}
       ref={sheetRef}
       gestureEnabled
       animated={!isMotionReduced}

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.button,
   },

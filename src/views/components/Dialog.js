@@ -76,10 +76,17 @@ const useStyles = createStylesHook(({colors}) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: 380,
+    borderWidth: 1,
     borderRadius: RADII.sheet,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  content: {gap: SPACING.sm, padding: 20, paddingTop: SPACING.xl},
+  content: {
+    gap: SPACING.sm,
+    paddingHorizontal: 20,
+    paddingTop: SPACING.xl,
+    paddingBottom: SPACING.md,
+  },
   summary: {alignItems: 'center', gap: 10, marginBottom: SPACING.md},
 }));
 

@@ -1,23 +1,22 @@
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import {RADII, SPACING} from '../../assets/dimensions';
+import {useIsShortWindow} from '../hooks/useIsShortWindow';
 import {createStylesHook} from '../theme/createStylesHook';
 import Icon from './Icon';
 import Logo from './Logo';
 import Text from './Text';
 
-const MAX_ILLUSTRATION_SIZE = 200;
-
 /** Fills the free space with an `icon` (or the logo), a title, a message and buttons as children. */
 const EmptyState = ({icon, title, message, children}) => {
   const styles = useStyles();
-  const size = Math.min(MAX_ILLUSTRATION_SIZE, useWindowDimensions().height * 0.21);
+  const size = useIsShortWindow() ? 72 : 192;
 
   return (
     <View style={styles.container}>
-      <View style={[styles.illustration, {width: size, height: size}]}>
+      <View style={[styles.illustration, {width: size, height: size, marginBottom: size / 12}]}>
         {icon ? (
-          <Icon name={icon} size={size * 0.42} color="accent" />
+          <Icon name={icon} size={size * 0.46} color="accent" />
         ) : (
           <Logo size={size * 0.52} />
         )}
@@ -39,12 +38,11 @@ const useStyles = createStylesHook(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingVertical: SPACING.lg,
+    paddingVertical: SPACING.sm,
   },
   illustration: {
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: SPACING.lg,
     borderRadius: RADII.round,
     backgroundColor: colors.primaryContainer,
   },

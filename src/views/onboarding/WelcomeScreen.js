@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../assets/dimensions';
 import {BRAND_COLORS} from '../../assets/palette';
@@ -7,6 +7,7 @@ import Button from '../components/Button';
 import IconTile from '../components/IconTile';
 import Logo from '../components/Logo';
 import Text from '../components/Text';
+import {useIsShortWindow} from '../hooks/useIsShortWindow';
 
 const FEATURES = [
   {icon: 'qrcode-scan', title: 'Connect in person', text: 'Scan each other’s codes, once.'},
@@ -18,10 +19,8 @@ const FEATURES = [
   {icon: 'lock-outline', title: 'Yours alone', text: 'No account. It all stays on this phone.'},
 ];
 
-const SHORT_WINDOW_HEIGHT = 700;
-
 const WelcomeScreen = ({navigation}) => {
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShort = useIsShortWindow();
 
   return (
     <BrandScreen contentStyle={{gap: isShort ? SPACING.lg : SPACING.xxl}}>

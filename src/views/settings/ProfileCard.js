@@ -18,7 +18,7 @@ const ProfileCard = () => {
   return (
     <>
       <Card
-        label={`${displayName}, change your name`}
+        accessibilityHint="Changes your name"
         onPress={() => setIsEditing(true)}
         style={styles.card}
       >

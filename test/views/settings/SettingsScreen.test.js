@@ -11,7 +11,7 @@ const openSettings = async () => {
 
 test('changes the display name', async () => {
   const app = await openSettings();
-  await press('Sam, change your name');
+  await press(/The name your people see/);
   typeText('Your name', 'Samira');
   await press('Save');
 
@@ -21,7 +21,7 @@ test('changes the display name', async () => {
 
 test('keeps the display name when the edit is canceled', async () => {
   const app = await openSettings();
-  await press('Sam, change your name');
+  await press(/The name your people see/);
   typeText('Your name', 'Samira');
   await press('Cancel');
 
