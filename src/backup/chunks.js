@@ -1,5 +1,4 @@
 import {Buffer} from 'buffer';
-
 import {OBJECT_OVERHEAD_BYTE_COUNT} from './keys';
 
 export const CHUNK_BYTE_COUNT = 1024 * 1024;

@@ -1,5 +1,4 @@
 import {Buffer} from 'buffer';
-
 import {CodedError} from '../domain/CodedError';
 import {
   KEY_CHECK_BYTE_COUNT,

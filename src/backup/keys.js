@@ -1,4 +1,5 @@
 import {Buffer} from 'buffer';
+import {normalizePassphrase} from './passphrase';
 
 export const SALT_BYTE_COUNT = 16;
 export const KEY_CHECK_BYTE_COUNT = 8;
@@ -16,7 +17,7 @@ export const deriveBackupKey = async (crypto, passphrase, {saltHex, iterationCou
   saltHex,
   iterationCount,
   rootKey: await crypto.derivePbkdf2Key({
-    password: Buffer.from(passphrase.normalize('NFKC')),
+    password: Buffer.from(normalizePassphrase(passphrase)),
     salt: Buffer.from(saltHex, 'hex'),
     iterationCount,
   }),

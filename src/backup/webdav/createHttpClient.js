@@ -1,5 +1,4 @@
 import {Buffer} from 'buffer';
-
 import {CodedError} from '../../domain/CodedError';
 import {SECOND_MS} from '../../domain/time';
 import {throwIfCanceled, watchDeadline} from '../cancellation';

@@ -1,5 +1,4 @@
 import {XMLParser} from 'fast-xml-parser';
-
 import {CodedError} from '../../domain/CodedError';
 import {splitPath} from './address';
 

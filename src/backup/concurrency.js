@@ -21,3 +21,24 @@ export const runConcurrently = async (items, concurrency, task) => {
     throw errors[0];
   }
 };
+
+const TRANSFER_CONCURRENCY = 3;
+
+/** Concurrent transfers share a slow link, so after a TIMEOUT the rest run once more, serially. */
+export const runTransfers = async (items, transfer) => {
+  const remainingItems = new Set(items);
+  const transferRemainingItems = concurrency =>
+    runConcurrently([...remainingItems], concurrency, async item => {
+      await transfer(item);
+      remainingItems.delete(item);
+    });
+
+  try {
+    await transferRemainingItems(TRANSFER_CONCURRENCY);
+  } catch (error) {
+    if (error.code !== 'TIMEOUT') {
+      throw error;
+    }
+    await transferRemainingItems(1);
+  }
+};
