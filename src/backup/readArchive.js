@@ -44,12 +44,14 @@ export const readContent = async (context, backup) => {
   const {state, secrets} = decodeShards(
     chunksByShard.map(chunks => Buffer.concat(chunks.map(chunk => plaintexts.get(chunk)))),
   );
-  const content = validate(contentSchema, {state: migrateState(state, formatVersion), secrets});
+  const content = {state: migrateState(state, formatVersion), secrets};
+  const {state: validState, secrets: validSecrets} = validate(contentSchema, content);
   await assertFreeSpace(
     context.fileStore,
-    sumByteCounts([...shards, ...listMediaFiles(content.state)]),
+    sumByteCounts([...shards, ...listMediaFiles(validState)]),
   );
-  return content;
+  // Validation reorders keys, which would change the id of every month's shard in the next backup.
+  return {state: {...validState, moments: content.state.moments}, secrets: validSecrets};
 };
 
 /**

@@ -2,9 +2,7 @@ import {CodedError} from '../../domain/CodedError';
 import {createHttpClient} from './createHttpClient';
 import {parseMultistatus} from './parseMultistatus';
 
-const PROPFIND_BODY =
-  '<?xml version="1.0" encoding="utf-8"?>' +
-  '<propfind xmlns="DAV:"><prop><resourcetype/><getcontentlength/></prop></propfind>';
+const LISTING_PROPERTIES = '<resourcetype/><getcontentlength/>';
 
 // The statuses with which a web server that is not a drive answers PROPFIND.
 const NON_DRIVE_STATUSES = [400, 404, 405, 501];
@@ -20,13 +18,13 @@ export const createWebDavTarget = options => {
   const sendRequest = createHttpClient(options);
   const directoryCreations = new Map([['', Promise.resolve()]]);
 
-  const sendPropfind = (path, depth, expectedStatuses) =>
+  const sendPropfind = (path, {depth, properties = LISTING_PROPERTIES, errorStatuses = [404]}) =>
     sendRequest({
       method: 'PROPFIND',
       path,
       headers: {Depth: depth, 'Content-Type': 'application/xml; charset=utf-8'},
-      body: PROPFIND_BODY,
-      expectedStatuses: [200, 207, ...expectedStatuses],
+      body: `<?xml version="1.0"?><propfind xmlns="DAV:"><prop>${properties}</prop></propfind>`,
+      expectedStatuses: [200, 207, ...errorStatuses],
     });
 
   const createDirectory = async directory => {
@@ -57,7 +55,8 @@ export const createWebDavTarget = options => {
   return {
     /** Resolves if `url` is a WebDAV collection that accepts the login. */
     checkAccess: async () => {
-      const {body} = await sendPropfind('', '0', NON_DRIVE_STATUSES).catch(error => {
+      const request = sendPropfind('', {depth: '0', errorStatuses: NON_DRIVE_STATUSES});
+      const {body} = await request.catch(error => {
         // The bare host of a Nextcloud server redirects to its login page.
         const isWebPage = error.code === 'REDIRECTED' && ![207, 401].includes(error.details.status);
         throw isWebPage ? new CodedError('NOT_A_DRIVE', 'url redirects to a web page') : error;
@@ -86,17 +85,14 @@ export const createWebDavTarget = options => {
 
     /** Resolves to epoch milliseconds, or null if `name` is absent or has no date. */
     lastModified: async name => {
-      const response = await sendRequest({
-        method: 'HEAD',
-        path: name,
-        expectedStatuses: [200, 404],
-      });
-      return (response.status === 200 && Date.parse(response.headers.get('Last-Modified'))) || null;
+      const properties = '<getlastmodified/>';
+      const {status, body} = await sendPropfind(name, {depth: '0', properties});
+      return status === 404 ? null : (parseMultistatus(body)[0]?.modifiedAt ?? null);
     },
 
     /** Resolves to `[{name, byteCount, isDirectory}]`, which is empty if `directory` is absent. */
     listBlobs: async directory => {
-      const {status, body} = await sendPropfind(directory, '1', [404]);
+      const {status, body} = await sendPropfind(directory, {depth: '1'});
       if (status === 404) {
         return [];
       }

@@ -25,10 +25,11 @@ const toEntry = ({href, propstat = []}) => {
     name: splitPath(href).at(-1),
     byteCount: Number(getProperty('getcontentlength') ?? 0),
     isDirectory: getProperty('resourcetype')?.collection !== undefined,
+    modifiedAt: Date.parse(getProperty('getlastmodified')) || null,
   };
 };
 
-/** Returns `{name, byteCount, isDirectory}` for each resource, the collection itself included. */
+/** Returns `{name, byteCount, isDirectory, modifiedAt}` for each resource in the response. */
 export const parseMultistatus = xml => {
   const {multistatus} = parseXml(xml);
   if (multistatus === undefined) {
