@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {Camera, useCameraDevice, useCodeScanner} from 'react-native-vision-camera';
 import {CodedError} from '../domain/CodedError';
 
@@ -12,11 +12,15 @@ const QrScanner = ({isActive, onCode, onError, style}) => {
     onCodeScanned: codes => codes.filter(code => code.value).forEach(code => onCode(code.value)),
   });
 
+  const reportMissingCamera = useEffectEvent(() =>
+    onError(new CodedError('CAMERA_UNAVAILABLE', 'The device has no back camera')),
+  );
+
   useEffect(() => {
     if (!device) {
-      onError(new CodedError('CAMERA_UNAVAILABLE', 'The device has no back camera'));
+      reportMissingCamera();
     }
-  }, [device, onError]);
+  }, [device]);
 
   if (!device) {
     return null;
