@@ -2,12 +2,16 @@
 import './overrideColorScheme';
 import {useSyncExternalStore} from 'react';
 import {createRoot} from 'react-dom/client';
+import {enableScreens} from 'react-native-screens';
 import App from '../../App';
 import {replaceAllData} from '../../src/redux/session/thunks';
 import {startApp} from '../../src/startApp';
 import {createServices} from './createServices';
 import {phone} from './phone';
 import './phone.css';
+
+// The default on a phone, where inactive tabs and covered screens are detached.
+enableScreens();
 
 // Closing the app unmounts its screens and leaves the process running.
 const AppWindow = ({app}) => {

@@ -36,6 +36,7 @@ const BottomSheet = ({isVisible, title, subtitle, footer, onClose, children}) =>
       // ActionSheet keeps its old position when the window is resized, as in split screen.
       key={windowHeight}
       ref={sheetRef}
+      testID="bottom-sheet"
       gestureEnabled
       animated={!isMotionReduced}
       drawUnderStatusBar={false}

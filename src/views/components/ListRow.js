@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../assets/dimensions';
 import {useAsyncAction} from '../hooks/useAsyncAction';
+import {useIsTextCramped} from '../hooks/useIsTextCramped';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Text from './Text';
@@ -25,13 +26,14 @@ const ListRow = ({
   ...touchableProps
 }) => {
   const [runAction] = useAsyncAction(onPress);
+  const isTextCramped = useIsTextCramped();
   const Container = onPress ? Touchable : View;
   const containerProps = onPress && {onPress: () => void runAction(), ...touchableProps};
   const tileProps = isDestructive && {color: 'error', backgroundColor: 'surface'};
 
   return (
     <Container style={[styles.row, style]} {...containerProps}>
-      {icon ? <IconTile name={icon} {...tileProps} /> : leading}
+      {icon && !isTextCramped ? <IconTile name={icon} {...tileProps} /> : leading}
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <Text variant="strong" color={isDestructive ? 'error' : 'text'} style={styles.title}>

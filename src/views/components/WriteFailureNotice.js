@@ -3,11 +3,14 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {SPACING} from '../../assets/dimensions';
 import {retryFailedWrite} from '../../redux/session/thunks';
+import {useIsTextCramped} from '../hooks/useIsTextCramped';
 import Banner from './Banner';
 
 const WriteFailureNotice = () => {
   const dispatch = useDispatch();
   const hasWriteFailed = useSelector(state => state.session.hasWriteFailed);
+  // The notice does not scroll, so at large text sizes its message would fill the screen.
+  const isTextCramped = useIsTextCramped();
   if (!hasWriteFailed) {
     return null;
   }
@@ -17,7 +20,9 @@ const WriteFailureNotice = () => {
       tone="error"
       icon="content-save-alert-outline"
       title="Changes aren’t saved yet"
-      message="Your phone may be full. Free up some space and keep Nearkeep open."
+      message={
+        !isTextCramped && 'Your phone may be full. Free up some space and keep Nearkeep open.'
+      }
       actionTitle="Retry"
       onAction={() => dispatch(retryFailedWrite())}
       style={styles.notice}

@@ -8,11 +8,13 @@ import Card from '../components/Card';
 import Icon from '../components/Icon';
 import ProfileAvatar from '../components/ProfileAvatar';
 import Text from '../components/Text';
+import {useIsTextCramped} from '../hooks/useIsTextCramped';
 import EditNameDialog from './EditNameDialog';
 
 const ProfileCard = () => {
   // The profile is null for one render after Delete all data.
   const displayName = useSelector(selectProfile)?.displayName ?? '';
+  const isTextCramped = useIsTextCramped();
   const [isEditing, setIsEditing] = useState(false);
 
   return (
@@ -22,7 +24,7 @@ const ProfileCard = () => {
         onPress={() => setIsEditing(true)}
         style={styles.card}
       >
-        <ProfileAvatar name={displayName} size={52} />
+        {!isTextCramped && <ProfileAvatar name={displayName} size={52} />}
         <View style={styles.text}>
           <Text variant="heading">{displayName}</Text>
           <Text variant="caption" color="secondaryText">
