@@ -5,7 +5,12 @@ import {getMomentMonthKey} from '../../domain/moments';
 import {getDayIndex, getDayKey} from '../../domain/time';
 import {compareByStart} from '../../domain/totals';
 import {selectConnection, selectConnections} from '../connections/selectors';
-import {filterByConnection, selectMonthMoments, selectMonths} from '../moments/selectors';
+import {
+  filterByConnection,
+  selectMoment,
+  selectMonthMoments,
+  selectMonths,
+} from '../moments/selectors';
 import {selectCurrentMoments} from '../presence/selectors';
 
 /** The number of months that Timeline loads at a time. */
@@ -58,13 +63,25 @@ export const selectOngoingItems = (state, connectionId) => {
     .map(group => getCardItem(false, ...group));
 };
 
+export const selectMomentNames = (state, moments) =>
+  listConnectionIds(moments).flatMap(connectionId => {
+    const connection = selectConnection(state, connectionId);
+    return connection ? getConnectionName(connection) : [];
+  });
+
 const getMonthGroups = weakMapMemoize(groupMoments);
 
-/** The other people's moments in the group of `moment`. */
-export const selectCompanionMoments = (state, moment) =>
-  getMonthGroups(selectMonthMoments(state, getMomentMonthKey(moment)))
-    .find(group => group.includes(moment))
-    ?.filter(member => member.connectionId !== moment.connectionId) ?? [];
+/** The names of the other people in a moment's group, by the id of their moment. */
+export const selectCompanionNames = (state, momentId) => {
+  const moment = selectMoment(state, momentId);
+  const groups = moment ? getMonthGroups(selectMonthMoments(state, getMomentMonthKey(moment))) : [];
+  const group = groups.find(members => members.includes(moment)) ?? [];
+  return Object.fromEntries(
+    group
+      .filter(member => member.connectionId !== moment.connectionId)
+      .map(member => [member.id, selectMomentNames(state, [member])[0]]),
+  );
+};
 
 const countMomentsByDay = weakMapMemoize(moments => {
   const countsByDay = {};
@@ -91,9 +108,3 @@ export const selectTimelineConnections = createSelector([selectConnections], con
 export const selectConnectedPeople = createSelector([selectConnections], connections =>
   connections.filter(isConnected),
 );
-
-export const selectMomentNames = (state, moments) =>
-  listConnectionIds(moments).flatMap(connectionId => {
-    const connection = selectConnection(state, connectionId);
-    return connection ? getConnectionName(connection) : [];
-  });

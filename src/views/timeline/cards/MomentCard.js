@@ -1,0 +1,95 @@
+import {StyleSheet, View} from 'react-native';
+
+import {SPACING} from '../../../assets/dimensions';
+import {formatDate, formatDuration, formatNameList} from '../../../domain/format';
+import {listPhotos} from '../../../domain/moments';
+import {getExcerpt} from '../../../domain/search';
+import Card from '../../components/Card';
+import Text from '../../components/Text';
+import {useTimeFormat} from '../../hooks/useTimeFormat';
+import AvatarCluster from './AvatarCluster';
+import HighlightedText from './HighlightedText';
+import {listMarks} from './listMarks';
+import ManualPill, {MANUAL_LABEL} from './ManualPill';
+import MarkIcons from './MarkIcons';
+import Thumbnails from './Thumbnails';
+import {useMomentGroup} from './useMomentGroup';
+
+// How each variant shortens a note, and the note's maximum line count.
+const VARIANTS = {
+  row: {formatNote: note => note.split('\n')[0], lineCount: 1},
+  result: {formatNote: getExcerpt, lineCount: 2},
+  expanded: {formatNote: note => note},
+};
+
+/**
+ * One moment or a group, as a button that opens it. The 'result' variant shows the date and marks
+ * the search `terms`, and 'expanded' shows whole notes and every photo.
+ */
+const MomentCard = ({moments, variant = 'row', terms, placeNames = [], style}) => {
+  const {formatTimeRange} = useTimeFormat();
+  const {names, span, openDetail} = useMomentGroup(moments);
+  const {formatNote, lineCount} = VARIANTS[variant];
+  const title = formatNameList(names);
+  const date = formatDate(span.startAt, span.startOffsetMinutes);
+  const times = formatTimeRange(span);
+  const duration = formatDuration(span.durationMs);
+  const marks = listMarks(moments);
+  const photos = moments.flatMap(listPhotos);
+  const notes = moments.flatMap(({note}) => (note === null ? [] : formatNote(note, terms)));
+  const isManual = moments.every(moment => moment.isManual);
+  const details = [...marks.map(mark => mark.label), ...placeNames, ...notes];
+  const label = [title, date, times, duration, isManual && MANUAL_LABEL, ...details]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Card label={label} onPress={openDetail} style={[styles.card, style]}>
+      <View style={styles.summary}>
+        <AvatarCluster moments={moments} size={36} />
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <HighlightedText text={title} terms={terms} variant="strong" style={styles.title} />
+            <Text variant="label">{duration}</Text>
+          </View>
+          <View style={styles.line}>
+            <Text variant="caption" color="secondaryText">
+              {variant === 'result' ? date : times}
+            </Text>
+            <MarkIcons marks={marks} />
+          </View>
+        </View>
+      </View>
+      {notes.map((note, index) => (
+        <HighlightedText key={index} text={note} terms={terms} numberOfLines={lineCount} />
+      ))}
+      {placeNames.length > 0 && (
+        <HighlightedText
+          text={`At ${placeNames.join(' · ')}`}
+          terms={terms}
+          variant="caption"
+          color="secondaryText"
+        />
+      )}
+      {photos.length > 0 && <Thumbnails photos={photos} isExpanded={variant === 'expanded'} />}
+      {isManual && <ManualPill style={styles.tag} />}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: 10},
+  summary: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  lines: {flex: 1},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  title: {flexGrow: 1, flexShrink: 1},
+  tag: {alignSelf: 'flex-start'},
+});
+
+export default MomentCard;

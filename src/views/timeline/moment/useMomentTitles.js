@@ -1,0 +1,17 @@
+import {formatDate, formatDuration, formatNameList} from '../../../domain/format';
+import {useTimeFormat} from '../../hooks/useTimeFormat';
+import {useMomentGroup} from '../cards/useMomentGroup';
+
+/** Returns the `{title, subtitle}` of a screen about one moment or a group. */
+export const useMomentTitles = moments => {
+  const {formatTime, formatTimeRange} = useTimeFormat();
+  const {names, span} = useMomentGroup(moments);
+  const times = moments.some(moment => moment.state === 'open')
+    ? `since ${formatTime(span.startAt, span.startOffsetMinutes)}`
+    : formatTimeRange(span);
+
+  return {
+    title: `${formatDuration(span.durationMs)} with ${formatNameList(names)}`,
+    subtitle: `${formatDate(span.startAt, span.startOffsetMinutes)} · ${times}`,
+  };
+};
