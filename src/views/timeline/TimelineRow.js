@@ -5,7 +5,7 @@ import {formatDate} from '../../domain/format';
 import Text from '../components/Text';
 import MomentCard from './cards/MomentCard';
 
-/** A card item of selectTimelineItems. The card's label has the date for screen readers. */
+/** A card item of selectTimelineItems. The card's hint has the date for screen readers. */
 const TimelineRow = ({item: {moments, isFirstOfDay}}) => {
   const {startAt, startOffsetMinutes} = moments[0];
 

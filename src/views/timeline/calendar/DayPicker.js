@@ -52,7 +52,6 @@ const DayPicker = ({monthKey, firstMonthKey, markedMonthKeys = [], onMonthChange
       return {
         value,
         title: formatMonth(value, 'short'),
-        label: formatMonth(value),
         isMarked: markedMonthKeys.includes(value),
         isDisabled: clampMonth(value) !== value,
       };

@@ -7,7 +7,7 @@ import {createStylesHook} from '../../theme/createStylesHook';
 
 const TEXT_COLORS = {plain: 'text', marked: 'onPrimaryContainer', selected: 'onPrimary'};
 
-/** One choice among `options`: `[{value, title, label, isMarked, isDisabled}]`. */
+/** One choice among `options`: `[{value, title, isMarked, isDisabled}]`. */
 const OptionGrid = ({label, options, value, columnCount, onChange, style}) => {
   const styles = useStyles();
   // Rounded down, so that the last column never wraps.
@@ -23,7 +23,6 @@ const OptionGrid = ({label, options, value, columnCount, onChange, style}) => {
           <Touchable
             key={option.value}
             role="radio"
-            label={option.label ?? option.title}
             aria-checked={isSelected}
             isDisabled={option.isDisabled}
             onPress={() => onChange(option.value)}

@@ -1,7 +1,5 @@
 import Pill from '../../components/Pill';
 
-export const MANUAL_LABEL = 'Added by you';
-
-const ManualPill = ({style}) => <Pill title={MANUAL_LABEL} icon="pencil-outline" style={style} />;
+const ManualPill = ({style}) => <Pill title="Added by you" icon="pencil-outline" style={style} />;
 
 export default ManualPill;

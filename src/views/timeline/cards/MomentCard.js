@@ -9,8 +9,7 @@ import Text from '../../components/Text';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
 import AvatarCluster from './AvatarCluster';
 import HighlightedText from './HighlightedText';
-import {listMarks} from './listMarks';
-import ManualPill, {MANUAL_LABEL} from './ManualPill';
+import ManualPill from './ManualPill';
 import MarkIcons from './MarkIcons';
 import Thumbnails from './Thumbnails';
 import {useMomentGroup} from './useMomentGroup';
@@ -30,33 +29,30 @@ const MomentCard = ({moments, variant = 'row', terms, placeNames = [], style}) =
   const {formatTimeRange} = useTimeFormat();
   const {names, span, openDetail} = useMomentGroup(moments);
   const {formatNote, lineCount} = VARIANTS[variant];
-  const title = formatNameList(names);
   const date = formatDate(span.startAt, span.startOffsetMinutes);
-  const times = formatTimeRange(span);
-  const duration = formatDuration(span.durationMs);
-  const marks = listMarks(moments);
   const photos = moments.flatMap(listPhotos);
   const notes = moments.flatMap(({note}) => (note === null ? [] : formatNote(note, terms)));
   const isManual = moments.every(moment => moment.isManual);
-  const details = [...marks.map(mark => mark.label), ...placeNames, ...notes];
-  const label = [title, date, times, duration, isManual && MANUAL_LABEL, ...details]
-    .filter(Boolean)
-    .join(', ');
 
   return (
-    <Card label={label} onPress={openDetail} style={[styles.card, style]}>
+    <Card accessibilityHint={date} onPress={openDetail} style={[styles.card, style]}>
       <View style={styles.summary}>
         <AvatarCluster moments={moments} size={36} />
         <View style={styles.lines}>
           <View style={styles.line}>
-            <HighlightedText text={title} terms={terms} variant="strong" style={styles.title} />
-            <Text variant="label">{duration}</Text>
+            <HighlightedText
+              text={formatNameList(names)}
+              terms={terms}
+              variant="strong"
+              style={styles.title}
+            />
+            <Text variant="label">{formatDuration(span.durationMs)}</Text>
           </View>
           <View style={styles.line}>
             <Text variant="caption" color="secondaryText">
-              {variant === 'result' ? date : times}
+              {variant === 'result' ? date : formatTimeRange(span)}
             </Text>
-            <MarkIcons marks={marks} />
+            <MarkIcons moments={moments} />
           </View>
         </View>
       </View>

@@ -8,9 +8,8 @@ import Card from '../../components/Card';
 import Text from '../../components/Text';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
 import AvatarCluster from './AvatarCluster';
-import {listMarks} from './listMarks';
 import MarkIcons from './MarkIcons';
-import TogetherNowPill, {TOGETHER_NOW_LABEL} from './TogetherNowPill';
+import TogetherNowPill from './TogetherNowPill';
 import {useMomentGroup} from './useMomentGroup';
 
 const formatStartDay = ({startAt, startOffsetMinutes, lastSeenAt, endOffsetMinutes}) =>
@@ -22,22 +21,19 @@ const formatStartDay = ({startAt, startOffsetMinutes, lastSeenAt, endOffsetMinut
 const OngoingCard = ({moments}) => {
   const {formatTime} = useTimeFormat();
   const {names, span, openDetail} = useMomentGroup(moments);
-  const title = formatNameList(names);
   const start = `${formatStartDay(span)}${formatTime(span.startAt, span.startOffsetMinutes)}`;
   const times = `Since ${start} · ${formatDuration(span.durationMs)}`;
-  const marks = listMarks(moments);
-  const label = [title, TOGETHER_NOW_LABEL, times, ...marks.map(mark => mark.label)].join(', ');
 
   return (
-    <Card label={label} onPress={openDetail} style={styles.card}>
+    <Card onPress={openDetail} style={styles.card}>
       <AvatarCluster moments={moments} size={52} ring="live" />
       <View style={styles.content}>
         <View style={styles.text}>
-          <Text variant="strong">{title}</Text>
+          <Text variant="strong">{formatNameList(names)}</Text>
           <Text variant="caption" color="secondaryText">
             {times}
           </Text>
-          <MarkIcons marks={marks} />
+          <MarkIcons moments={moments} />
         </View>
         <TogetherNowPill />
       </View>

@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../../assets/dimensions';
-import {formatCount} from '../../../domain/format';
 import IconButton from '../../components/IconButton';
 import Text from '../../components/Text';
 import {useServices} from '../../hooks/useServices';
@@ -19,14 +18,14 @@ const padNumber = value => String(value).padStart(2, '0');
 
 const MINUTE_OPTIONS = Array.from({length: 60 / MINUTE_STEP}, (_, index) => {
   const value = index * MINUTE_STEP;
-  return {value, title: `:${padNumber(value)}`, label: formatCount(value, 'minute')};
+  return {value, title: `:${padNumber(value)}`};
 });
 
 const listHourOptions = hourCount =>
-  Array.from({length: hourCount}, (_, value) => {
-    const title = hourCount === 24 ? padNumber(value) : String(value || 12);
-    return {value, title, label: `${title} o’clock`};
-  });
+  Array.from({length: hourCount}, (_, value) => ({
+    value,
+    title: hourCount === 24 ? padNumber(value) : String(value || 12),
+  }));
 
 /** Two taps choose any multiple of 5 minutes, and the step buttons reach the others. */
 const TimePicker = ({minuteOfDay, onChange}) => {
