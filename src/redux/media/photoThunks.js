@@ -3,13 +3,14 @@ import {sanitizePhoto} from '../../domain/images/sanitizePhoto';
 import {selectMoment} from '../moments/selectors';
 import {getExistingMediaPath} from './getExistingMediaPath';
 import {photoImportEnded, photoImportProgressed, photoImportStarted} from './photoImportSlice';
+import {selectPhotoImport} from './selectors';
 import {attachMedia, requireFreeSlots} from './thunks';
 
 // Imports never overlap, because each one ends by clearing the picker's shared cache.
 const runImport =
   ({momentId, source, maxCount}, importFiles) =>
   async (dispatch, getState, {photoPicker, reportError}) => {
-    if (getState().photoImport) {
+    if (selectPhotoImport(getState())) {
       throw new CodedError('IMPORT_RUNNING', 'Another photo import is running');
     }
     dispatch(photoImportStarted(momentId));

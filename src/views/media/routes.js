@@ -1,1 +1,3 @@
-export const mediaRoutes = {};
+import PhotoViewerScreen from './viewer/PhotoViewerScreen';
+
+export const mediaRoutes = {PhotoViewer: PhotoViewerScreen};

@@ -1,0 +1,25 @@
+import {memo} from 'react';
+import {useSelector} from 'react-redux';
+
+import {selectMoment} from '../../redux/moments/selectors';
+import ClipSection from './clips/ClipSection';
+import PhotoSection from './photos/PhotoSection';
+import PlaceSection from './places/PlaceSection';
+
+/** The photo, clip and place sections of Moment detail. The parent sets the gap between them. */
+const MomentMedia = ({momentId}) => {
+  const moment = useSelector(state => selectMoment(state, momentId));
+  if (!moment) {
+    return null;
+  }
+
+  return (
+    <>
+      <PhotoSection moment={moment} />
+      <ClipSection moment={moment} />
+      <PlaceSection moment={moment} />
+    </>
+  );
+};
+
+export default memo(MomentMedia);
