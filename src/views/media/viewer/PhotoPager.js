@@ -43,14 +43,10 @@ const PhotoPager = ({photos, index, onIndexChange}) => {
   });
 
   const renderPage = (photo, pageIndex) => (
-    <Animated.View
+    <View
       key={photo.id}
       aria-hidden={pageIndex !== index}
-      style={[
-        styles.page,
-        {left: pageIndex * pageWidth, width: pageWidth},
-        pageIndex === index && {transform: zoom.transform},
-      ]}
+      style={[styles.page, {left: pageIndex * pageWidth, width: pageWidth}]}
     >
       <Photo
         media={photo}
@@ -58,16 +54,19 @@ const PhotoPager = ({photos, index, onIndexChange}) => {
         resizeMode="contain"
         style={styles.photo}
       />
-    </Animated.View>
+    </View>
   );
 
   return (
     <GestureDetector gesture={gesture}>
       <View onLayout={event => setFrameSize(event.nativeEvent.layout)} style={styles.frame}>
-        <Animated.View style={[styles.strip, {transform: [{translateX: offsetX}]}]}>
-          {photos.map(
-            (photo, pageIndex) => Math.abs(pageIndex - index) <= 1 && renderPage(photo, pageIndex),
-          )}
+        <Animated.View style={[styles.layer, {transform: zoom.transform}]}>
+          <Animated.View style={[styles.layer, {transform: [{translateX: offsetX}]}]}>
+            {photos.map(
+              (photo, pageIndex) =>
+                Math.abs(pageIndex - index) <= 1 && renderPage(photo, pageIndex),
+            )}
+          </Animated.View>
         </Animated.View>
       </View>
     </GestureDetector>
@@ -76,7 +75,7 @@ const PhotoPager = ({photos, index, onIndexChange}) => {
 
 const styles = StyleSheet.create({
   frame: {flex: 1, overflow: 'hidden'},
-  strip: {flex: 1, pointerEvents: 'none'},
+  layer: {flex: 1, pointerEvents: 'none'},
   page: {position: 'absolute', top: 0, bottom: 0},
   // Images are decoded at their layout size. Twice the size at half the scale stays sharp in a zoom.
   photo: {
