@@ -1,4 +1,11 @@
-import {getMomentPlaceName, groupByDay, groupByPlace, listMomentPhotos, listNamedPlaces, summarizePeople} from './books';
+import {
+  getMomentPlaceName,
+  groupByDay,
+  groupByPlace,
+  listMomentPhotos,
+  listNamedPlaces,
+  summarizePeople,
+} from './books';
 import {getConnectionName} from './connections';
 import {getDayKey} from './time';
 import {getUnionDurationMs} from './totals';

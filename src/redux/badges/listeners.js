@@ -36,9 +36,7 @@ const canAffectBadges = (action, state, previousState) => {
 
 // An anniversary passes without any action, so a return to the app evaluates it.
 const isForegroundReturn = (action, state) =>
-  appStateChanged.match(action) &&
-  action.payload === 'active' &&
-  selectIsLoaded(state);
+  appStateChanged.match(action) && action.payload === 'active' && selectIsLoaded(state);
 
 export const addBadgeListeners = (startListening, {clock}) => {
   startListening({

@@ -1,7 +1,7 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {getBadgeProgress, STYLE_UNLOCK_BADGE, summarizeBadgeMonth} from '../../domain/badges';
-import {selectConnections} from '../connections/selectors';
 import {selectMonths} from '../moments/selectors';
+import {selectTimelineConnections} from '../timeline/selectors';
 
 const selectBadges = state => state.badges;
 
@@ -18,11 +18,6 @@ export const selectConnectionBadges = createSelector(
 /** The badges that await their celebration. */
 export const selectNewBadges = createSelector([selectBadges], badges =>
   badges.filter(badge => badge.isNew),
-);
-
-/** The connections that can have badges. */
-export const selectBadgeConnections = createSelector([selectConnections], connections =>
-  connections.filter(connection => connection.state !== 'pending'),
 );
 
 const getBadgeMonth = weakMapMemoize(summarizeBadgeMonth);
@@ -42,7 +37,7 @@ export const selectAreStylesUnlocked = state =>
 export const selectStyleUnlockProgress = state =>
   Math.max(
     0,
-    ...selectBadgeConnections(state).map(({id}) =>
+    ...selectTimelineConnections(state).map(({id}) =>
       getBadgeProgress(STYLE_UNLOCK_BADGE, {months: selectBadgeMonths(state, id)}),
     ),
   );

@@ -1,7 +1,8 @@
 import {CONNECTION_BADGES, findEarnedAt, FIRST_POSTER_BADGE_ID} from '../../domain/badges';
 import {DAY_MS} from '../../domain/time';
 import {selectConnection} from '../connections/selectors';
-import {selectBadge, selectBadgeConnections, selectBadgeMonths} from './selectors';
+import {selectTimelineConnections} from '../timeline/selectors';
+import {selectBadge, selectBadgeMonths} from './selectors';
 import {badgesEarned} from './slice';
 
 // A badge that a loaded history or a correction dates further back is recorded silently.
@@ -41,7 +42,7 @@ export const evaluateBadges =
   };
 
 export const evaluateAllBadges = () => (dispatch, getState) => {
-  selectBadgeConnections(getState()).forEach(({id}) => dispatch(evaluateBadges(id)));
+  selectTimelineConnections(getState()).forEach(({id}) => dispatch(evaluateBadges(id)));
 };
 
 export const awardFirstPosterBadge =

@@ -17,8 +17,7 @@ import {
   selectMonthKeys,
   selectMonthMoments,
 } from '../moments/selectors';
-
-const selectPlacesById = state => state.places;
+import {selectPlaces} from '../places/selectors';
 
 const getPhotos = weakMapMemoize(listMomentPhotos);
 const getDays = weakMapMemoize(groupByDay);
@@ -54,7 +53,7 @@ export const selectBookCover = (state, monthKey) =>
 
 /** The contents of a month's book, or null for a month without a moment. */
 export const selectBook = createSelector(
-  [selectMonthMoments, selectBookSummary, selectPlacesById],
+  [selectMonthMoments, selectBookSummary, selectPlaces],
   (moments, summary, placesById) =>
     summary && {
       summary,
@@ -96,7 +95,7 @@ export const selectYearReview = createSelector(
   [
     selectMomentsByMonth,
     selectMonthKeys,
-    selectPlacesById,
+    selectPlaces,
     selectConnectionsById,
     (state, year) => year,
   ],

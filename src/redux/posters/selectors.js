@@ -4,6 +4,7 @@ import {createPosterSource} from '../../domain/posters';
 import {selectVisibleMoments} from '../books/selectors';
 import {selectConnectionsById} from '../connections/selectors';
 import {filterByConnection} from '../moments/selectors';
+import {selectPlaces} from '../places/selectors';
 
 /** The connections that a month's poster can cover, longest time first. */
 export const selectPosterConnections = createSelector(
@@ -17,7 +18,7 @@ const selectPosterMoments = (state, monthKey, connectionId) =>
 
 /** Takes `(state, monthKey, connectionId)`, where a null `connectionId` means everyone. */
 export const selectPosterSource = createSelector(
-  [selectPosterMoments, state => state.places, selectConnectionsById],
+  [selectPosterMoments, selectPlaces, selectConnectionsById],
   (moments, placesById, connectionsById) =>
     createPosterSource(moments, placesById, connectionsById),
 );

@@ -1,1 +1,3 @@
-export const booksRoutes = {};
+import BadgesScreen from '../badges/BadgesScreen';
+
+export const booksRoutes = {Badges: BadgesScreen};

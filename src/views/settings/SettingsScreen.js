@@ -1,3 +1,4 @@
+import BadgesSettingsRow from '../badges/BadgesSettingsRow';
 import ListCard from '../components/ListCard';
 import Screen from '../components/Screen';
 import SectionLabel from '../components/SectionLabel';
@@ -14,6 +15,7 @@ const SettingsScreen = () => (
     <ListCard>
       <DetectionRow />
       <NotificationsRow />
+      <BadgesSettingsRow />
     </ListCard>
     <SectionLabel>Privacy</SectionLabel>
     <ListCard>
