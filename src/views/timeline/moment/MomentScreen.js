@@ -9,6 +9,7 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import {useToast} from '../../hooks/useToast';
+import MomentMedia from '../../media/MomentMedia';
 import CompanionChips from './CompanionChips';
 import FavoriteButton from './FavoriteButton';
 import MissingMomentScreen from './MissingMomentScreen';
@@ -70,6 +71,7 @@ const MomentScreen = ({navigation, route}) => {
     <Screen actions={actions} header={<MomentHeader momentId={momentId} />}>
       <CompanionChips momentId={momentId} />
       <NoteField momentId={momentId} />
+      <MomentMedia momentId={momentId} />
       <ConfirmDialog
         isVisible={isDeleteRequested}
         isDestructive
