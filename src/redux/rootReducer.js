@@ -10,6 +10,7 @@ import {findsSlice} from './finds/slice';
 import {greetingsSlice} from './greetings/slice';
 import {highlightSlice} from './highlight/slice';
 import {stateLoaded} from './lifecycleActions';
+import {photoImportSlice} from './media/photoImportSlice';
 import {momentsSlice} from './moments/slice';
 import {placesSlice} from './places/slice';
 import {presenceSlice} from './presence/slice';
@@ -28,6 +29,7 @@ const reduceSlices = combineSlices(
   greetingsSlice,
   highlightSlice,
   momentsSlice,
+  photoImportSlice,
   placesSlice,
   presenceSlice,
   profileSlice,
