@@ -1,4 +1,5 @@
 import {errorCodes, keepLocalCopy, pick, saveDocuments} from '@react-native-documents/picker';
+import {getTemporaryPath} from '../storage/temporaryFiles';
 import {convertDiskFullError} from './convertDiskFullError';
 import {toFileUri, toPath} from './fileUri';
 
@@ -59,7 +60,7 @@ export const createDocumentPicker = ({fileStore, crypto}) => {
         if (copy.status !== 'success') {
           throw new Error(copy.copyError);
         }
-        const path = `${fileStore.cacheDirectory}/document-${crypto.randomUuid()}`;
+        const path = getTemporaryPath(fileStore.cacheDirectory, crypto.randomUuid());
         await fileStore.move(toPath(copy.localUri), path);
         return {path};
       } catch (error) {

@@ -2,6 +2,7 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import {Buffer} from 'buffer';
 import BlobUtil from 'react-native-blob-util';
 import {CodedError} from '../domain/CodedError';
+import {getTemporaryPath} from '../storage/temporaryFiles';
 import {convertDiskFullError} from './convertDiskFullError';
 import {toFileUri} from './fileUri';
 
@@ -25,7 +26,7 @@ const remove = async path => {
 export const createFileStore = ({platform, crypto}) => {
   // On Android, fs.read truncates its position to 32 bits.
   const readSlice = async (path, offset, byteCount) => {
-    const slicePath = `${fs.CachesDirectoryPath}/slice-${crypto.randomUuid()}`;
+    const slicePath = getTemporaryPath(fs.CachesDirectoryPath, crypto.randomUuid());
     try {
       await BlobUtil.fs.slice(path, slicePath, offset, offset + byteCount);
       return await fs.readFile(slicePath, 'base64');

@@ -1,4 +1,5 @@
 import {captureRef} from 'react-native-view-shot';
+import {getTemporaryPath} from '../storage/temporaryFiles';
 import {toPath} from './fileUri';
 
 export const createViewCapture = ({fileStore, crypto}) => ({
@@ -6,7 +7,7 @@ export const createViewCapture = ({fileStore, crypto}) => ({
     const options = {format: 'png', width: widthPx, height: heightPx, sizeUnit: 'px'};
     const uri = await captureRef(viewRef, options);
     // Android can write to the external cache, which the share sheet's provider does not serve.
-    const path = `${fileStore.cacheDirectory}/nearkeep-${crypto.randomUuid()}.png`;
+    const path = getTemporaryPath(fileStore.cacheDirectory, `${crypto.randomUuid()}.png`);
     await fileStore.move(toPath(uri), path);
     return path;
   },

@@ -5,11 +5,12 @@ import {
 } from './activeGeneration';
 import {createStateWriter} from './createStateWriter';
 import {openGeneration} from './generation';
+import {deleteTemporaryFiles, getTemporaryPath} from './temporaryFiles';
 
 /** The app's stored data: the active generation's state, secrets and media files. */
 export const createStorage = services => {
   const {crypto, fileStore, reportError} = services;
-  const scratchDirectory = `${fileStore.cacheDirectory}/scratch`;
+  const scratchDirectory = getTemporaryPath(fileStore.cacheDirectory, 'scratch');
   let activeGeneration = null;
   let writer = null;
 
@@ -27,7 +28,7 @@ export const createStorage = services => {
   const deleteTemporaryData = () =>
     queueCleanup(
       () => deleteInactiveGenerations(services),
-      () => fileStore.remove(scratchDirectory),
+      () => deleteTemporaryFiles(fileStore),
     );
 
   const createGeneration = async () => {

@@ -89,3 +89,11 @@ test.each([
   await app.launchApp();
   expect({loadStatus: app.getState().session.loadStatus, ...copyStoredData()}).toEqual(expected);
 });
+
+test('deletes its temporary files and no other file in the cache', async () => {
+  const {cacheDirectory, files} = app.fakes.fileStore;
+  files.set(`${cacheDirectory}/nearkeep-poster.png`, Uint8Array.of(1));
+  files.set(`${cacheDirectory}/decoded-image`, Uint8Array.of(1));
+  await app.launchApp();
+  expect([...files.keys()]).toEqual([`${cacheDirectory}/decoded-image`]);
+});
