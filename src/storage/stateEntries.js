@@ -1,5 +1,6 @@
 // Converts between the persisted slices and a generation's entries. An entry's name is a slice
 // name, or "month/<yyyy-mm>" for one month of the moments slice.
+import {decodeMonth, encodeMonth} from './monthCodec';
 
 const MONTH_PREFIX = 'month/';
 
@@ -32,11 +33,11 @@ export const listChangedEntryNames = (previousState, state) => [
   ...listChangedMonthKeys(previousState.moments, state.moments).map(key => MONTH_PREFIX + key),
 ];
 
-// A month that lost its last moment is written as an empty array. Removing its key would be a
+// A month that lost its last moment is written without rows. Removing its key would be a
 // second transaction, and a kill between the two could duplicate a moment that changed month.
 const getEntryValue = (state, name) =>
   name.startsWith(MONTH_PREFIX)
-    ? (state.moments[name.slice(MONTH_PREFIX.length)] ?? [])
+    ? encodeMonth(state.moments[name.slice(MONTH_PREFIX.length)] ?? [])
     : state[name];
 
 export const serializeEntries = (state, names) =>
@@ -48,8 +49,8 @@ export const parseEntries = entries => {
     const value = JSON.parse(text);
     if (!name.startsWith(MONTH_PREFIX)) {
       state[name] = value;
-    } else if (value.length > 0) {
-      state.moments[name.slice(MONTH_PREFIX.length)] = value;
+    } else if (value.rows.length > 0) {
+      state.moments[name.slice(MONTH_PREFIX.length)] = decodeMonth(value);
     }
   }
   return state;
