@@ -65,6 +65,10 @@ export const createKeyring = ({crypto, clock}) => {
   return {
     listKeys: () => secrets.keys,
 
+    isBeingReplaced: key =>
+      !key.isPending &&
+      secrets.keys.some(other => other.isPending && other.connectionId === key.connectionId),
+
     setSecrets: nextSecrets => {
       secrets = nextSecrets;
       cache = null;

@@ -86,7 +86,9 @@ export const createLink = (context, {address, connectTimeoutMs, onClose}) => {
 
   const handleChallenge = challenge => {
     const key = keyring.findKeyForChallenge(centralNonce, challenge);
-    if (key) {
+    // The CHALLENGE of a pending key can be lost while the subscription takes effect, so the old
+    // key of that connection is accepted only after HELLO was repeated.
+    if (key && (helloCount === MAX_HELLO_COUNT || !keyring.isBeingReplaced(key))) {
       link.key = key;
       channel = createChannel(crypto, {
         key,
