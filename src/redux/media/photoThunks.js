@@ -2,18 +2,18 @@ import {CodedError} from '../../domain/CodedError';
 import {sanitizePhoto} from '../../domain/images/sanitizePhoto';
 import {selectMoment} from '../moments/selectors';
 import {getExistingMediaPath} from './getExistingMediaPath';
-import {photoImportEnded, photoImportProgressed, photoImportStarted} from './photoImportSlice';
+import {photoImportEnded, photoImportProgressed} from './photoImportSlice';
 import {selectPhotoImport} from './selectors';
 import {attachMedia, requireFreeSlots} from './thunks';
 
-// Imports never overlap, because each one ends by clearing the picker's shared cache.
+// An import ends by clearing the picker's shared cache, so none starts while files are being stored.
+// An open picker does not count: on Android it never resolves if the task is closed meanwhile.
 const runImport =
-  ({momentId, source, maxCount}, importFiles) =>
+  ({source, maxCount}, importFiles) =>
   async (dispatch, getState, {photoPicker, reportError}) => {
     if (selectPhotoImport(getState())) {
       throw new CodedError('IMPORT_RUNNING', 'Another photo import is running');
     }
-    dispatch(photoImportStarted(momentId));
     try {
       return await importFiles(
         await (source === 'camera'
@@ -46,7 +46,7 @@ const readPhoto = async (path, {clock, crypto, fileStore}) => {
  */
 export const pickPhoto = source => (dispatch, getState, services) =>
   dispatch(
-    runImport({momentId: null, source, maxCount: 1}, async ([file]) => {
+    runImport({source, maxCount: 1}, async ([file]) => {
       if (!file) {
         return null;
       }
@@ -59,7 +59,7 @@ export const pickPhoto = source => (dispatch, getState, services) =>
 const attachPhotos = (momentId, files) => async (dispatch, getState, services) => {
   const errors = [];
   for (const [index, {path}] of files.entries()) {
-    dispatch(photoImportProgressed({completedCount: index, totalCount: files.length}));
+    dispatch(photoImportProgressed({momentId, completedCount: index, totalCount: files.length}));
     try {
       const {row, bytes} = await readPhoto(path, services);
       const writeFile = () => services.storage.writeMediaFile(row.fileName, bytes);
@@ -78,9 +78,7 @@ const attachPhotos = (momentId, files) => async (dispatch, getState, services) =
  */
 export const addPhotos = (momentId, source) => async (dispatch, getState) => {
   const maxCount = requireFreeSlots(selectMoment(getState(), momentId), 'photo');
-  return dispatch(
-    runImport({momentId, source, maxCount}, files => dispatch(attachPhotos(momentId, files))),
-  );
+  return dispatch(runImport({source, maxCount}, files => dispatch(attachPhotos(momentId, files))));
 };
 
 /** The caller obtains the permission. */

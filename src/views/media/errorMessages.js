@@ -1,4 +1,3 @@
-import {formatCount} from '../../domain/format';
 import {MAX_CLIP_COUNT, MAX_PHOTO_COUNT} from '../../domain/media';
 
 const MESSAGES = {
@@ -22,9 +21,3 @@ export const getMediaErrorMessage = (
   error,
   fallbackMessage = 'That didn’t work. Please try again.',
 ) => MESSAGES[error.code] ?? fallbackMessage;
-
-/** The heading for a result of addPhotos that has errors. */
-export const getImportFailureTitle = ({addedCount, errors}) =>
-  addedCount > 0
-    ? `${addedCount} of ${formatCount(addedCount + errors.length, 'photo')} added`
-    : 'No photo was added';

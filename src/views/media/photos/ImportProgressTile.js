@@ -5,7 +5,8 @@ import Spinner from '../../components/Spinner';
 import Text from '../../components/Text';
 import {createStylesHook} from '../../theme/createStylesHook';
 
-const ImportProgressTile = ({completedCount, totalCount}) => {
+/** The counts are absent until the picker has returned its files. */
+const ImportProgressTile = ({completedCount, totalCount = 0}) => {
   const styles = useStyles();
 
   return (

@@ -7,7 +7,7 @@ import Touchable from '../../components/Touchable';
 import {COLUMN_COUNT, listColumnSpans} from './listColumnSpans';
 
 const GAP = 6;
-const ROW_HEIGHT = 100;
+const ROW_HEIGHT = 116;
 
 // Rounded down, because widths that add up to over 100% would wrap.
 const getCellWidth = span => `${Math.floor((10_000 * span) / COLUMN_COUNT) / 100}%`;

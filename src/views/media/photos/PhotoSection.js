@@ -9,7 +9,6 @@ import PermissionDialog from '../../components/PermissionDialog';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {usePermission} from '../../hooks/usePermission';
 import {useToast} from '../../hooks/useToast';
-import {getImportFailureTitle} from '../errorMessages';
 import ErrorNotice from '../ErrorNotice';
 import MediaSection from '../MediaSection';
 import {useErrorNotice} from '../useErrorNotice';
@@ -17,15 +16,24 @@ import AddPhotosTile from './AddPhotosTile';
 import ImportProgressTile from './ImportProgressTile';
 import PhotoGrid from './PhotoGrid';
 
+const getImportTitle = ({addedCount, errors}) => {
+  if (addedCount === 0) {
+    return 'No photo was added';
+  }
+  const title = `${formatCount(addedCount + errors.length, 'photo')} added`;
+  return errors.length > 0 ? `Only ${addedCount} of ${title}` : title;
+};
+
 const PhotoSection = ({moment}) => {
   const dispatch = useDispatch();
   const showToast = useToast();
   const camera = usePermission('camera');
   const {showErrors, clearNotice, noticeProps} = useErrorNotice();
   const photoImport = useSelector(selectPhotoImport);
+  const progress = photoImport?.momentId === moment.id ? photoImport : null;
   const photos = listPhotos(moment);
 
-  const [importPhotos] = useAsyncAction(async source => {
+  const [importPhotos, isImporting] = useAsyncAction(async source => {
     clearNotice();
     if (source === 'camera' && !(await camera.ensurePermission())) {
       return;
@@ -34,16 +42,19 @@ const PhotoSection = ({moment}) => {
       addedCount: 0,
       errors: [error],
     }));
+    const title = getImportTitle(result);
+    // The new photos can push the notice off the screen, so a partial result is also a toast.
+    if (result.addedCount > 0) {
+      showToast(title);
+    }
     if (result.errors.length > 0) {
-      showErrors(result.errors, {title: getImportFailureTitle(result)});
-    } else if (result.addedCount > 0) {
-      showToast(`${formatCount(result.addedCount, 'photo')} added`);
+      showErrors(result.errors, {title});
     }
   });
 
   const lastTile =
-    photoImport?.momentId === moment.id ? (
-      <ImportProgressTile {...photoImport} />
+    isImporting || progress ? (
+      <ImportProgressTile {...progress} />
     ) : (
       <AddPhotosTile isWide={photos.length === 0} onAdd={importPhotos} />
     );
