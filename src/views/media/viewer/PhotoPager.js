@@ -59,7 +59,11 @@ const PhotoPager = ({photos, index, onIndexChange}) => {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View onLayout={event => setFrameSize(event.nativeEvent.layout)} style={styles.frame}>
+      <View
+        collapsable={false}
+        onLayout={event => setFrameSize(event.nativeEvent.layout)}
+        style={styles.frame}
+      >
         <Animated.View style={[styles.layer, {transform: zoom.transform}]}>
           <Animated.View style={[styles.layer, {transform: [{translateX: offsetX}]}]}>
             {photos.map(
