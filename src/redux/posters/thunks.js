@@ -7,7 +7,9 @@ const capturePoster = async ({viewRef, size}, {fileStore, storage, viewCapture})
   return path;
 };
 
-/** `capture` is `{viewRef, size: {widthPx, heightPx}}`. The caller obtains the permission. */
+// Both thunks take `{viewRef, size: {widthPx, heightPx}}`, and resolve to whether it was exported.
+
+/** The caller obtains the gallery permission. */
 export const savePoster = capture => async (dispatch, getState, services) => {
   const path = await capturePoster(capture, services);
   try {
@@ -16,11 +18,12 @@ export const savePoster = capture => async (dispatch, getState, services) => {
     await services.fileStore.remove(path);
   }
   dispatch(awardFirstPosterBadge());
+  return true;
 };
 
 /**
- * Resolves to whether the poster was shared. The file stays until the next launch, because the
- * receiving app can read it after the share sheet has closed.
+ * The file stays until the next export or launch, because the receiving app can read it after the
+ * share sheet has closed.
  */
 export const sharePoster = capture => async (dispatch, getState, services) => {
   const path = await capturePoster(capture, services);

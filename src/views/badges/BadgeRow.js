@@ -1,17 +1,17 @@
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../assets/dimensions';
-import {formatCount, formatDate, formatNumber} from '../../domain/format';
+import {formatCount, formatNumber} from '../../domain/format';
 import Icon from '../components/Icon';
 import ProgressBar from '../components/ProgressBar';
 import Text from '../components/Text';
-import {useServices} from '../hooks/useServices';
+import {useTimeFormat} from '../hooks/useTimeFormat';
 import {BADGE_DESCRIPTIONS} from './badgeDescriptions';
 import BadgeMedal from './BadgeMedal';
 
 /** An earned badge has `earnedAt`. A locked one shows its condition, and `progress` of `target`. */
 const BadgeRow = ({badgeId, earnedAt, progress, target}) => {
-  const {clock} = useServices();
+  const {formatDate} = useTimeFormat();
   const {title, condition, unit} = BADGE_DESCRIPTIONS[badgeId];
   const isEarned = earnedAt !== undefined;
 
@@ -21,9 +21,7 @@ const BadgeRow = ({badgeId, earnedAt, progress, target}) => {
       <View style={styles.text}>
         <Text variant="strong">{title}</Text>
         <Text variant="caption" color="secondaryText">
-          {isEarned
-            ? `Earned ${formatDate(earnedAt, clock.getUtcOffsetMinutes(earnedAt), 'medium')}`
-            : condition}
+          {isEarned ? `Earned ${formatDate(earnedAt, 'medium')}` : condition}
         </Text>
         {!isEarned && unit && (
           <View style={styles.progress}>

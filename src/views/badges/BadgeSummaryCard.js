@@ -24,7 +24,7 @@ const BadgeSummaryCard = ({connectionId}) => {
 
   return (
     <Card
-      label={`Badges, ${badges.length} of ${CONNECTION_BADGES.length} earned. See all`}
+      accessibilityHint={`${badges.length} of ${CONNECTION_BADGES.length} earned`}
       onPress={() => navigation.navigate('Badges', {connectionId})}
       style={styles.card}
     >

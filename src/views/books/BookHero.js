@@ -1,0 +1,66 @@
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {RADII, SPACING} from '../../assets/dimensions';
+import {getConnectionName} from '../../domain/connections';
+import {formatMonth, formatNameList} from '../../domain/format';
+import {selectBookCover} from '../../redux/books/selectors';
+import {selectConnectionsById} from '../../redux/connections/selectors';
+import Logo from '../components/Logo';
+import Photo from '../components/Photo';
+import Scrim from '../components/Scrim';
+import Text from '../components/Text';
+import {createStylesHook} from '../theme/createStylesHook';
+import {getPlaceholderColors} from './placeholderColors';
+
+/** The cover and title of a book, above the rounded top of its content. */
+const BookHero = ({monthKey, people, height}) => {
+  const styles = useStyles();
+  const cover = useSelector(state => selectBookCover(state, monthKey));
+  const connectionsById = useSelector(selectConnectionsById);
+  const names = people.map(({connectionId}) => getConnectionName(connectionsById[connectionId]));
+  const placeholder = getPlaceholderColors(monthKey);
+
+  return (
+    <View style={[styles.hero, {minHeight: height, backgroundColor: placeholder.dark}]}>
+      {cover ? (
+        <Photo media={cover} label="Cover photo" style={StyleSheet.absoluteFill}>
+          <Scrim topOpacity={0.5} bottomOpacity={0.9} />
+        </Photo>
+      ) : (
+        <View style={[styles.logo, {top: height * 0.24}]}>
+          <Logo
+            size={height * 0.32}
+            rightColor={placeholder.light}
+            centerColor={placeholder.medium}
+          />
+        </View>
+      )}
+      <View style={styles.titles}>
+        <Text role="heading" aria-level={1} variant="title" color="white">
+          {formatMonth(monthKey)}
+        </Text>
+        <Text color="white" maxScale={1.4} numberOfLines={2}>
+          With {formatNameList(names)}
+        </Text>
+      </View>
+      <View style={styles.sheetTop} />
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(({colors}) => ({
+  hero: {justifyContent: 'flex-end', marginHorizontal: -SPACING.lg, marginBottom: -SPACING.sm},
+  logo: {position: 'absolute', alignSelf: 'center'},
+  titles: {paddingHorizontal: 20, paddingBottom: 14},
+  // The overlap keeps the cover from showing as a hairline on fractional pixels.
+  sheetTop: {
+    height: RADII.sheet + 1,
+    marginBottom: -1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.background,
+  },
+}));
+
+export default BookHero;

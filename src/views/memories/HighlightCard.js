@@ -1,0 +1,80 @@
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {SPACING} from '../../assets/dimensions';
+import {getMomentPlaceName} from '../../domain/books';
+import {formatDate, formatDuration} from '../../domain/format';
+import {getDurationMs, getMomentMonthKey, listPhotos} from '../../domain/moments';
+import {selectHighlight, selectHighlightMoment} from '../../redux/highlight/selectors';
+import {repairHighlight} from '../../redux/highlight/thunks';
+import {selectPlaces} from '../../redux/places/selectors';
+import Landscape from '../books/Landscape';
+import Card from '../components/Card';
+import Photo from '../components/Photo';
+import Scrim from '../components/Scrim';
+import Text from '../components/Text';
+import {useConnectionName} from '../hooks/useConnectionName';
+import {formatHighlightLabel, formatMemoryTitle} from './memoryText';
+
+/** The weekly highlight. It renders nothing in a week without one. */
+const HighlightCard = () => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const highlight = useSelector(selectHighlight);
+  const moment = useSelector(selectHighlightMoment);
+  const placesById = useSelector(selectPlaces);
+  const name = useConnectionName(moment?.connectionId);
+
+  // In a week that began without a candidate, a moment may have qualified since.
+  useFocusEffect(useCallback(() => void dispatch(repairHighlight()), [dispatch]));
+
+  if (!moment) {
+    return null;
+  }
+  const [photo] = listPhotos(moment);
+  const details = [
+    formatDate(moment.startAt, moment.startOffsetMinutes, 'medium'),
+    formatDuration(getDurationMs(moment)),
+    getMomentPlaceName(moment, placesById),
+  ];
+
+  return (
+    <Card
+      isPadded={false}
+      onPress={() => navigation.navigate('Moment', {momentId: moment.id})}
+      style={styles.card}
+    >
+      {photo ? (
+        <Photo media={photo} style={StyleSheet.absoluteFill} />
+      ) : (
+        <Landscape monthKey={getMomentMonthKey(moment)} />
+      )}
+      <Scrim topOpacity={0.1} bottomOpacity={0.9} />
+      <View style={styles.text}>
+        <Text variant="overline" color="white" maxScale={1.4}>
+          {formatHighlightLabel(moment, highlight.weekKey)}
+        </Text>
+        <Text variant="figure" color="white">
+          {formatMemoryTitle(moment, name)}
+        </Text>
+        {!photo && moment.note && (
+          <Text color="white" numberOfLines={2} maxScale={1.4}>
+            “{moment.note}”
+          </Text>
+        )}
+        <Text variant="caption" color="white" maxScale={1.4}>
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {justifyContent: 'flex-end', minHeight: 250, marginTop: SPACING.lg, borderRadius: 20},
+  text: {gap: 2, padding: SPACING.lg, paddingTop: 140},
+});
+
+export default HighlightCard;

@@ -1,0 +1,72 @@
+import {captureScreen} from '../browser/harness/captureScreen';
+import {openPreview} from '../browser/harness/openPreview';
+
+const MONTH = {monthKey: '2026-09'};
+
+const scrollDown = async (phone, distancePx) => {
+  await phone.screen.hover({position: {x: 8, y: 620}});
+  await phone.page.mouse.wheel(0, distancePx);
+};
+
+test('Memories', async () => {
+  const {phoneA} = await openPreview({data: 'sample'});
+  await phoneA.openTab('Memories');
+  await phoneA.getByText(/ago this week/).waitFor();
+  await captureScreen(phoneA, 'memories');
+  await scrollDown(phoneA, 1300);
+  await captureScreen(phoneA, 'memories-scrolled');
+});
+
+test('Books and a book', async () => {
+  const {phoneA} = await openPreview({data: 'sample'});
+  await phoneA.openTab('Books');
+  await captureScreen(phoneA, 'books');
+  await phoneA.getByRole('button', /September\s*2026/).click();
+  await captureScreen(phoneA, 'book');
+  await scrollDown(phoneA, 1050);
+  await captureScreen(phoneA, 'book-scrolled');
+  await phoneA.pressButton('Choose cover');
+  await captureScreen(phoneA, 'book-cover');
+});
+
+test('a book without a photo', async () => {
+  const {phoneA, advanceTime} = await openPreview({data: 'paired', distance: 'near'});
+  await advanceTime(5 * 60_000);
+  await phoneA.openTab('Books');
+  await captureScreen(phoneA, 'books-placeholder');
+  await phoneA.getByRole('button', /October\s*2026/).click();
+  await captureScreen(phoneA, 'book-placeholder');
+  await phoneA.pressButton('Make poster');
+  await captureScreen(phoneA, 'poster-editor-locked');
+  await phoneA.navigate('Badges');
+  await captureScreen(phoneA, 'badges-locked');
+});
+
+test('the poster editor', async () => {
+  const {phoneA} = await openPreview({data: 'sample'});
+  await phoneA.navigate('PosterEditor', MONTH);
+  await captureScreen(phoneA, 'poster-editor');
+  await phoneA.getByRole('checkbox', 'Notes').click();
+  await scrollDown(phoneA, 400);
+  await captureScreen(phoneA, 'poster-editor-scrolled');
+});
+
+test('the year in review and Badges', async () => {
+  const {phoneA} = await openPreview({data: 'sample'});
+  await phoneA.navigate('YearReview', {year: '2026'});
+  await captureScreen(phoneA, 'year-review');
+  await scrollDown(phoneA, 1050);
+  await captureScreen(phoneA, 'year-review-scrolled');
+  await phoneA.navigate('Badges');
+  await captureScreen(phoneA, 'badges');
+});
+
+test('the empty states', async () => {
+  const {phoneA} = await openPreview({data: 'onboarded'});
+  await phoneA.openTab('Memories');
+  await captureScreen(phoneA, 'memories-empty');
+  await phoneA.openTab('Books');
+  await captureScreen(phoneA, 'books-empty');
+  await phoneA.navigate('Badges');
+  await captureScreen(phoneA, 'badges-empty');
+});
