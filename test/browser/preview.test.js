@@ -26,6 +26,7 @@ test('launches a killed app from its notification', async () => {
 
   await phoneA.pressNotification('Maya');
 
+  await phoneA.getByRole('heading', /min with Maya$/).waitFor();
   expect(await listMoments(phoneA)).toHaveLength(1);
   expect(await phoneA.listNotifications()).toEqual([]);
 });

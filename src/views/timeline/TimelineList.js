@@ -11,7 +11,6 @@ import {
   selectTimelineItems,
   selectTimelineMonthKeys,
 } from '../../redux/timeline/selectors';
-import {ADD_BUTTON_SIZE} from './AddMomentButton';
 import MonthHeading from './MonthHeading';
 import TimelineListHeader from './TimelineListHeader';
 import TimelineRow from './TimelineRow';
@@ -90,7 +89,7 @@ const TimelineList = ({connectionId, ref}) => {
 };
 
 const styles = StyleSheet.create({
-  content: {paddingTop: SPACING.sm, paddingBottom: ADD_BUTTON_SIZE + SPACING.xxl},
+  content: {paddingTop: SPACING.sm, paddingBottom: SPACING.lg},
 });
 
 export default TimelineList;

@@ -1,15 +1,19 @@
 import {useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
 
-import {selectTimelineConnections, selectTimelineMonthKeys} from '../../redux/timeline/selectors';
+import {
+  selectConnectedPeople,
+  selectTimelineConnections,
+  selectTimelineMonthKeys,
+} from '../../redux/timeline/selectors';
 import IconButton from '../components/IconButton';
 import Screen from '../components/Screen';
-import AddMomentButton from './AddMomentButton';
+import Text from '../components/Text';
 import CalendarSheet from './calendar/CalendarSheet';
 import PersonFilter from './PersonFilter';
 import TimelineEmptyState from './TimelineEmptyState';
 import TimelineList from './TimelineList';
-import TimelineTitle from './TimelineTitle';
+import TimelineTotals from './TimelineTotals';
 
 /** The optional route parameter `connectionId` is the person filter. */
 const TimelineScreen = ({navigation, route}) => {
@@ -17,6 +21,7 @@ const TimelineScreen = ({navigation, route}) => {
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
   const connections = useSelector(selectTimelineConnections);
   const connectionId = connections.find(({id}) => id === route.params?.connectionId)?.id ?? null;
+  const canAddMoment = useSelector(selectConnectedPeople).length > 0;
   const hasMoments = useSelector(state => selectTimelineMonthKeys(state, connectionId).length > 0);
 
   const jumpToDate = dateKey => {
@@ -24,8 +29,22 @@ const TimelineScreen = ({navigation, route}) => {
     listRef.current.jumpToDate(dateKey);
   };
 
+  // A larger title would not fit beside three buttons on a 320 point screen.
+  const title = (
+    <Text role="heading" aria-level={1} variant="title" color="onHeader" maxScale={1.1}>
+      Timeline
+    </Text>
+  );
+
   const actions = hasMoments && (
     <>
+      {canAddMoment && (
+        <IconButton
+          icon="plus"
+          label="Add a missed moment"
+          onPress={() => navigation.navigate('AddMoment', {connectionId})}
+        />
+      )}
       <IconButton icon="magnify" label="Search" onPress={() => navigation.navigate('Search')} />
       <IconButton
         icon="calendar-month-outline"
@@ -39,7 +58,8 @@ const TimelineScreen = ({navigation, route}) => {
     <Screen
       isTab
       isScrollable={false}
-      titleContent={<TimelineTitle connectionId={connectionId} />}
+      titleContent={title}
+      header={hasMoments && <TimelineTotals connectionId={connectionId} />}
       actions={actions}
     >
       {(connections.length > 1 || connectionId !== null) && (
@@ -52,7 +72,6 @@ const TimelineScreen = ({navigation, route}) => {
       {hasMoments ? (
         <>
           <TimelineList key={connectionId} ref={listRef} connectionId={connectionId} />
-          <AddMomentButton connectionId={connectionId} />
           {isCalendarVisible && (
             <CalendarSheet
               connectionId={connectionId}

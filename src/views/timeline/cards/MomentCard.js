@@ -6,6 +6,7 @@ import {listPhotos} from '../../../domain/moments';
 import {getExcerpt} from '../../../domain/search';
 import Card from '../../components/Card';
 import Text from '../../components/Text';
+import {useIsTextCramped} from '../../hooks/useIsTextCramped';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
 import AvatarCluster from './AvatarCluster';
 import HighlightedText from './HighlightedText';
@@ -26,6 +27,7 @@ const VARIANTS = {
  * the search `terms`, and 'expanded' shows whole notes and every photo.
  */
 const MomentCard = ({moments, variant = 'row', terms, placeNames = [], style}) => {
+  const isTextCramped = useIsTextCramped();
   const {formatTimeRange} = useTimeFormat();
   const {names, span, openDetail} = useMomentGroup(moments);
   const {formatNote, lineCount} = VARIANTS[variant];
@@ -37,14 +39,14 @@ const MomentCard = ({moments, variant = 'row', terms, placeNames = [], style}) =
   return (
     <Card accessibilityHint={date} onPress={openDetail} style={[styles.card, style]}>
       <View style={styles.summary}>
-        <AvatarCluster moments={moments} size={36} />
+        {!isTextCramped && <AvatarCluster moments={moments} size={36} />}
         <View style={styles.lines}>
           <View style={styles.line}>
             <HighlightedText
               text={formatNameList(names)}
               terms={terms}
               variant="strong"
-              style={styles.title}
+              style={isTextCramped ? styles.crampedTitle : styles.title}
             />
             <Text variant="label">{formatDuration(span.durationMs)}</Text>
           </View>
@@ -84,7 +86,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  title: {flexGrow: 1, flexShrink: 1},
+  title: {flexGrow: 1, flexBasis: '45%'},
+  crampedTitle: {width: '100%'},
   tag: {alignSelf: 'flex-start'},
 });
 

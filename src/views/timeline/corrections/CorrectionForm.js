@@ -8,7 +8,6 @@ import {DAY_MS} from '../../../domain/time';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
-import SectionLabel from '../../components/SectionLabel';
 import {useTimeFormat} from '../../hooks/useTimeFormat';
 import TimeRangeField from './TimeRangeField';
 
@@ -59,7 +58,6 @@ const CorrectionForm = ({title, subtitle, initialRange, connectionId, onSave, ch
   return (
     <Screen title={title} subtitle={subtitle} footer={footer}>
       {children}
-      <SectionLabel>When</SectionLabel>
       <TimeRangeField range={range} onChange={setRange} />
     </Screen>
   );

@@ -1,8 +1,11 @@
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
+import {SPACING} from '../../../assets/dimensions';
 import {setRangeDay, setRangeMinute} from '../../../domain/corrections';
 import {formatDuration} from '../../../domain/format';
 import ListCard from '../../components/ListCard';
+import SectionLabel from '../../components/SectionLabel';
 import Text from '../../components/Text';
 import {useServices} from '../../hooks/useServices';
 import DateTimeRow from './DateTimeRow';
@@ -17,6 +20,17 @@ const TimeRangeField = ({range, onChange}) => {
 
   return (
     <>
+      <View style={styles.heading}>
+        <SectionLabel>When</SectionLabel>
+        <Text
+          aria-live="polite"
+          variant="label"
+          style={styles.duration}
+          color={durationMs > 0 ? 'secondaryText' : 'error'}
+        >
+          {durationMs > 0 ? `${formatDuration(durationMs)} together` : 'Choose a later end'}
+        </Text>
+      </View>
       <ListCard>
         {Object.entries(EDGE_TITLES).map(([edge, title]) => (
           <DateTimeRow
@@ -32,16 +46,18 @@ const TimeRangeField = ({range, onChange}) => {
           />
         ))}
       </ListCard>
-      <Text
-        aria-live="polite"
-        variant="label"
-        align="center"
-        color={durationMs > 0 ? 'secondaryText' : 'error'}
-      >
-        {durationMs > 0 ? `${formatDuration(durationMs)} together` : 'Choose a later end'}
-      </Text>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+  duration: {marginHorizontal: SPACING.xs},
+});
 
 export default TimeRangeField;

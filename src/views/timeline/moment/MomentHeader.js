@@ -5,17 +5,29 @@ import {SPACING} from '../../../assets/dimensions';
 import {selectMoment} from '../../../redux/moments/selectors';
 import ConnectionAvatar from '../../components/ConnectionAvatar';
 import Text from '../../components/Text';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
+import {useIsTextCramped} from '../../hooks/useIsTextCramped';
 import ManualPill from '../cards/ManualPill';
 import TogetherNowPill from '../cards/TogetherNowPill';
+import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 import {useMomentTitles} from './useMomentTitles';
 
 const MomentHeader = ({momentId}) => {
   const moment = useSelector(state => selectMoment(state, momentId));
   const {title, subtitle} = useMomentTitles([moment]);
+  const isTextCramped = useIsTextCramped();
+  const isShortWindow = useIsShortWindow();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // The header and the keyboard together would cover the note field.
+  if (isKeyboardVisible && isShortWindow) {
+    return null;
+  }
 
   return (
     <View style={styles.header}>
-      <ConnectionAvatar connectionId={moment.connectionId} size={56} ring="header" />
+      {!isTextCramped && (
+        <ConnectionAvatar connectionId={moment.connectionId} size={56} ring="header" />
+      )}
       <View style={styles.text}>
         <Text role="heading" aria-level={1} variant="figure" color="onHeader" maxScale={1.15}>
           {title}

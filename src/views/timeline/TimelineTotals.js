@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {getConnectionName} from '../../domain/connections';
@@ -8,30 +9,24 @@ import Text from '../components/Text';
 
 const selectTotalsText = (state, connectionId) => {
   const {momentCount, durationMs} = selectTotals(state, connectionId);
-  if (momentCount === 0) {
-    return null;
-  }
   const connection = selectConnection(state, connectionId);
   const company = connection ? `with ${getConnectionName(connection)}` : 'together';
   return `${formatCount(momentCount, 'moment')} · ${formatTotalDuration(durationMs)} ${company}`;
 };
 
 /** Selects the totals itself, so that a sighting does not render the screen again. */
-const TimelineTitle = ({connectionId}) => {
+const TimelineTotals = ({connectionId}) => {
   const totalsText = useSelector(state => selectTotalsText(state, connectionId));
 
   return (
-    <>
-      <Text role="heading" aria-level={1} variant="title" color="onHeader">
-        Timeline
-      </Text>
-      {totalsText && (
-        <Text variant="caption" color="onHeader" maxScale={1.4} numberOfLines={2}>
-          {totalsText}
-        </Text>
-      )}
-    </>
+    <Text variant="caption" color="onHeader" maxScale={1.4} numberOfLines={2} style={styles.totals}>
+      {totalsText}
+    </Text>
   );
 };
 
-export default TimelineTitle;
+const styles = StyleSheet.create({
+  totals: {marginTop: -3},
+});
+
+export default TimelineTotals;
