@@ -11,7 +11,7 @@ const compareBytes = (left, right) => Buffer.compare(Buffer.from(left), Buffer.f
 
 const encodeUint32 = value => {
   const bytes = Buffer.alloc(4);
-  bytes.writeInt32BE(value);
+  bytes.writeUInt32BE(value >>> 0);
   return bytes;
 };
 

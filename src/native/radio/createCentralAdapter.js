@@ -5,6 +5,9 @@ import {FRAME_UUID, SERVICE_UUID} from './uuids';
 
 const RESTORE_STATE_IDENTIFIER = 'app.nearkeep.central';
 const REQUESTED_MTU = 185;
+// CoreBluetooth reports this value when it has no reading.
+const UNAVAILABLE_RSSI = 127;
+const WEAKEST_RSSI = -127;
 
 const RADIO_STATES = {
   [State.PoweredOn]: 'on',
@@ -12,6 +15,8 @@ const RADIO_STATES = {
   [State.Unauthorized]: 'unauthorized',
   [State.Unsupported]: 'unsupported',
 };
+
+const convertRssi = ({rssi}) => (rssi === UNAVAILABLE_RSSI ? null : rssi);
 
 const convertScanError = error =>
   error.errorCode === BleErrorCode.LocationServicesDisabled
@@ -136,7 +141,7 @@ export const createCentralAdapter = () => {
       await manager.startDeviceScan([SERVICE_UUID], options, (error, device) =>
         error
           ? onError(convertScanError(error))
-          : onAdvertisement({address: device.id, rssi: device.rssi}),
+          : onAdvertisement({address: device.id, rssi: convertRssi(device) ?? WEAKEST_RSSI}),
       );
     },
 
@@ -151,6 +156,6 @@ export const createCentralAdapter = () => {
       );
     },
 
-    readRssi: async address => (await getManager().readRSSIForDevice(address)).rssi,
+    readRssi: async address => convertRssi(await getManager().readRSSIForDevice(address)),
   };
 };
