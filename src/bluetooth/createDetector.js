@@ -87,6 +87,12 @@ export const createDetector = (services, {onSighting, onMessage, onRssi, onScanE
     deadlines.requestEvaluation();
   };
 
+  /** Starts or renews low-latency scanning, which applies while a key is pending. */
+  const extendPairing = () => {
+    pairingEndsAt = deadlines.now() + PAIRING_LOW_LATENCY_MS;
+    deadlines.requestEvaluation();
+  };
+
   const removeKey = ({connectionId, secretId}) => {
     sightingTimes.delete(secretId);
     linkPolicy.removePeers(key => key.secretId === secretId);
@@ -106,7 +112,7 @@ export const createDetector = (services, {onSighting, onMessage, onRssi, onScanE
     // A new address ends the period in which the peer ignores this phone.
     advertiser.stop();
     if (isPending) {
-      pairingEndsAt = deadlines.now() + PAIRING_LOW_LATENCY_MS;
+      extendPairing();
     }
   };
 
@@ -120,6 +126,7 @@ export const createDetector = (services, {onSighting, onMessage, onRssi, onScanE
 
   return {
     setKeys,
+    extendPairing,
     setRadioAvailable: isAvailable => {
       isRadioAvailable = isAvailable;
       applyActivity();

@@ -63,6 +63,15 @@ test.each([
   expect(isLowLatency(peer)).toBe(false);
 });
 
+test('extendPairing renews low-latency mode for a pending key', async () => {
+  const peer = await createScriptedPeer();
+  await peer.setKeys([{...peer.key, secretId: 'new', isPending: true}]);
+  await peer.advanceTime(HOUR_MS);
+  peer.detector.extendPairing();
+  await peer.advanceTime(10 * SECOND_MS);
+  expect(isLowLatency(peer)).toBe(true);
+});
+
 test('a failed scan is retried after 30 s, and its error clears once it runs', async () => {
   const peer = await createScriptedPeer();
   const error = new Error('Scan failed');
