@@ -1,14 +1,17 @@
 import {SECOND_MS} from '../../src/domain/time';
+import {momentSaved} from '../../src/redux/moments/slice';
 import {settingsChanged} from '../../src/redux/settings/slice';
 import {captureScreen} from '../browser/harness/captureScreen';
 import {openPreview} from '../browser/harness/openPreview';
+import {createClipRow} from '../factories/createClosedMoment';
 import {createJpeg} from '../factories/createImageBytes';
 
 const openSampleMoment = async (isMatch, options) => {
   const preview = await openPreview({data: 'sample', ...options});
   const moments = Object.values((await preview.phoneA.getState()).moments).flat();
-  await preview.phoneA.navigate('Moment', {momentId: moments.findLast(isMatch).id});
-  return preview;
+  const moment = moments.findLast(isMatch);
+  await preview.phoneA.navigate('Moment', {momentId: moment.id});
+  return {...preview, moment};
 };
 
 const isFull = ({media, points}) => media.length >= 4 && points.length > 0;
@@ -91,4 +94,17 @@ test('failures', async () => {
   await phoneA.pressButton('Add where I am now');
   await scrollTo(phoneA.getByText(/^Location is turned off/));
   await captureScreen(phoneA, 'media-location-off');
+});
+
+test('limits and a missing clip', async () => {
+  const {phoneA, moment} = await openSampleMoment(isFull);
+  const copyRow = (kind, count) =>
+    Array.from({length: count}, (unused, index) => ({
+      ...moment.media.find(row => row.kind === kind),
+      id: `${kind}-${index}`,
+    }));
+  const media = [...copyRow('photo', 20), createClipRow(), ...copyRow('clip', 4)];
+  await phoneA.dispatch(momentSaved({moment: {...moment, media}}));
+  await scrollTo(phoneA.getByRole('button', 'Open photo 20 of 20'));
+  await captureScreen(phoneA, 'media-limits');
 });

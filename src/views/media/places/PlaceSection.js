@@ -63,7 +63,7 @@ const PlaceSection = ({moment}) => {
         isVisible={isConfirming}
         icon="map-marker-question-outline"
         title="Are you still there?"
-        message="This moment ended a while ago. The pin will mark where you are now, to about 100 m."
+        message="This moment ended a while ago. The pin will mark roughly where you are now."
         confirmTitle="Add where I am now"
         onConfirm={() => void addPoint()}
         onCancel={() => setIsConfirming(false)}

@@ -25,7 +25,6 @@ export const usePagerGestures = ({zoom, pageWidth, onSwipe, onSwipeEnd}) => {
   };
 
   const pan = usePanGesture({
-    testID: 'photo-pan',
     runOnJS: true,
     averageTouches: true,
     onActivate: ({numberOfPointers}) => {
@@ -41,7 +40,6 @@ export const usePagerGestures = ({zoom, pageWidth, onSwipe, onSwipeEnd}) => {
   });
 
   const pinch = usePinchGesture({
-    testID: 'photo-pinch',
     runOnJS: true,
     onActivate: () => endSwipe(0),
     onUpdate: ({scaleChange, focalX, focalY}) => zoom.scaleBy(scaleChange, {x: focalX, y: focalY}),
