@@ -40,24 +40,43 @@ const countsTowardLimit = connection => isConnected(connection) || connection.pa
 export const isConnectionLimitReached = connections =>
   connections.filter(countsTowardLimit).length >= MAX_CONNECTION_COUNT;
 
+const hasPeer = (connection, peerProfileId) =>
+  connection.peerProfileId === peerProfileId || connection.pairing?.peerProfileId === peerProfileId;
+
+/**
+ * Returns the newest confirmed connection with the name of `peer`, a parsed code, if no connection
+ * has its profile id, or null. A new phone has a new profile id and usually the same name.
+ */
+export const findSameNameConnection = (connections, peer) => {
+  if (connections.some(connection => hasPeer(connection, peer.profileId))) {
+    return null;
+  }
+  const name = peer.name.toLowerCase();
+  return (
+    connections.findLast(
+      ({state, peerName}) => state !== 'pending' && peerName.toLowerCase() === name,
+    ) ?? null
+  );
+};
+
 /**
  * Returns the stored connection that a scan of `peerProfileId` applies to, or null for a new one.
  * `target` is the connection for which the user chose Reconnect or Scan again, or null.
  */
 export const resolveScannedConnection = ({connections, peerProfileId, target}) => {
-  const matches = connections.filter(
-    connection =>
-      connection.peerProfileId === peerProfileId ||
-      connection.pairing?.peerProfileId === peerProfileId,
-  );
+  // The half on screen already serves the earlier scan, so another peer must not receive it.
+  if (target?.pairing && target.pairing.peerProfileId !== peerProfileId) {
+    throw new CodedError(
+      'DIFFERENT_PERSON',
+      `Connection ${target.id} is pairing with another peer`,
+    );
+  }
+  const matches = connections.filter(connection => hasPeer(connection, peerProfileId));
   const connected = matches.find(match => isConnected(match) && match.id !== target?.id);
   if (connected) {
     throw new CodedError('ALREADY_CONNECTED', `Connection ${connected.id} has this peer`, {
       connectionId: connected.id,
     });
-  }
-  if (target?.state === 'pending' && target.peerProfileId !== peerProfileId) {
-    throw new CodedError('DIFFERENT_PERSON', `Pending connection ${target.id} has another peer`);
   }
   const connection = target ?? matches.find(match => match.pairing !== null) ?? matches[0] ?? null;
   if (!(connection && countsTowardLimit(connection)) && isConnectionLimitReached(connections)) {

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {listDetectableSecretIds} from '../../domain/connections';
+import {isConnectionLimitReached, listDetectableSecretIds} from '../../domain/connections';
 
 export const selectConnectionsById = state => state.connections;
 
@@ -8,6 +8,11 @@ export const selectConnection = (state, connectionId) => state.connections[conne
 /** Every connection, removed ones too, oldest first. */
 export const selectConnections = createSelector([selectConnectionsById], connectionsById =>
   Object.values(connectionsById).sort((first, second) => first.createdAt - second.createdAt),
+);
+
+export const selectIsConnectionLimitReached = createSelector(
+  [selectConnections],
+  isConnectionLimitReached,
 );
 
 const selectIsDetectionEnabled = ({profile}) =>
