@@ -7,7 +7,7 @@ import {idSchema, monthKeySchema, timeSchema} from './validation';
 
 const MAX_MEDIA_BYTE_COUNT = 256 * 1024 * 1024;
 const MAX_TEXT_LENGTH = 10_000;
-const EXTENSIONS_BY_KIND = {photo: 'jpg', clip: 'm4a'};
+const EXTENSIONS_BY_KIND = {photo: ['jpg', 'png', 'gif'], clip: ['m4a']};
 
 const textSchema = z.string().max(MAX_TEXT_LENGTH);
 const offsetMinutesSchema = z.number().gt(-1440).lt(1440);
@@ -118,13 +118,13 @@ const hasConsistentMoments = ({moments, connections}) => {
   );
 };
 
-// A file name is a validated id with a fixed extension, so it cannot leave the media directory.
+// A file name is a validated id with a known extension, so it cannot leave the media directory.
 const hasConsistentMedia = state => {
   const rows = listMediaRows(state);
   const rowsById = new Map(rows.map(row => [row.id, row]));
   return rows.every(
     ({id, kind, fileName, byteCount}) =>
-      fileName === `${id}.${EXTENSIONS_BY_KIND[kind]}` &&
+      EXTENSIONS_BY_KIND[kind].some(extension => fileName === `${id}.${extension}`) &&
       fileName === rowsById.get(id).fileName &&
       byteCount === rowsById.get(id).byteCount,
   );

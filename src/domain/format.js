@@ -38,6 +38,12 @@ export const formatNameList = (names, maxCount = 3) =>
       : names,
   );
 
+/** "0.4 MB", "312 MB", "2.1 GB" */
+export const formatByteCount = byteCount => {
+  const [value, unit] = byteCount < 1e9 ? [byteCount / 1e6, 'MB'] : [byteCount / 1e9, 'GB'];
+  return `${value < 10 ? Number(value.toFixed(1)) : formatNumber(Math.round(value))} ${unit}`;
+};
+
 /** "50 min", "3 h", "3 h 25 min" */
 export const formatDuration = durationMs => {
   const minuteCount = Math.max(0, Math.round(durationMs / MINUTE_MS));

@@ -1,8 +1,8 @@
 import nodeCrypto, {createHash, randomBytes, randomUUID} from 'node:crypto';
 import {createCrypto} from '../../src/native/createCrypto';
-import {backUpNow, saveBackupFile} from '../../src/redux/backup/backupThunks';
+import {backUpTo} from '../../src/redux/backup/backupThunks';
 import {findBackups, pickBackupFile, restoreBackup} from '../../src/redux/backup/restoreThunks';
-import {selectDriveFailure} from '../../src/redux/backup/selectors';
+import {selectFailure} from '../../src/redux/backup/selectors';
 import {connectDrive, setPassphrase} from '../../src/redux/backup/setupThunks';
 import {driveConnected} from '../../src/redux/backup/slice';
 import {momentSaved} from '../../src/redux/moments/slice';
@@ -87,13 +87,11 @@ export const createAppWithHistory = async ({photoByteCounts = [100, 200], ...opt
 };
 
 /** Resolves to the failure's code, or null after a success. */
-export const backUp = async app =>
-  (await app.dispatch(backUpNow()))
-    ? null
-    : (selectDriveFailure(app.getState())?.code ?? 'CANCELED');
+export const backUp = async (app, destination = 'drive') =>
+  (await app.dispatch(backUpTo(destination))) ? null : (selectFailure(app.getState(), destination)?.code ?? 'CANCELED');
 
 export const saveFile = async app => {
-  await app.dispatch(saveBackupFile());
+  await backUp(app, 'file');
   return app.services.documentPicker.savedFiles.at(-1).bytes;
 };
 

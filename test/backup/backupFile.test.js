@@ -2,11 +2,11 @@ import {readFileSync} from 'node:fs';
 import nodeCrypto from 'node:crypto';
 import {CHUNK_BYTE_COUNT} from '../../src/backup/chunks';
 import {createCrypto} from '../../src/native/createCrypto';
-import {saveBackupFile} from '../../src/redux/backup/backupThunks';
 import {pickBackupFile} from '../../src/redux/backup/restoreThunks';
 import {selectLastBackup} from '../../src/redux/backup/selectors';
 import {TEST_START_TIME_MS} from '../factories/createTestApp';
 import {
+  backUp,
   createAppWithHistory,
   createBackupApp,
   deletePhoto,
@@ -60,14 +60,14 @@ test('a saved file counts as the last backup, and leaves no copy on the phone', 
 test('a dismissed picker does not count as a backup', async () => {
   const {app} = await createAppWithHistory();
   app.fakes.documentPicker.saveFile = async () => false;
-  expect(await app.dispatch(saveBackupFile())).toBe(false);
+  expect(await backUp(app, 'file')).toBe('CANCELED');
   expect(selectLastBackup(app.getState())).toBeNull();
 });
 
 test('a full phone fails with DISK_FULL and leaves no partial file', async () => {
   const {app} = await createAppWithHistory({photoByteCounts: [5000]});
   app.fakes.fileStore.capacityByteCount = 8000;
-  await expect(saveFile(app)).rejects.toMatchObject({code: 'DISK_FULL'});
+  expect(await backUp(app, 'file')).toBe('DISK_FULL');
   expect(app.fakes.fileStore.files.size).toBe(1);
 });
 

@@ -1,4 +1,4 @@
-import {selectDriveFailure, selectPreviousSalts} from '../../src/redux/backup/selectors';
+import {selectFailure, selectPreviousSalts} from '../../src/redux/backup/selectors';
 import {findBackups} from '../../src/redux/backup/restoreThunks';
 import {deletePreviousBackups, setPassphrase} from '../../src/redux/backup/setupThunks';
 import {separateBackupChosen} from '../../src/redux/backup/slice';
@@ -77,7 +77,7 @@ test('the old phone stops after the new phone has backed up', async () => {
 
   expect(await backUp(app)).toBe('OTHER_WRITER');
 
-  expect(selectDriveFailure(app.getState()).details.createdAt).toEqual(expect.any(Number));
+  expect(selectFailure(app.getState(), 'drive').details.createdAt).toEqual(expect.any(Number));
   expect(listUploadedNames(drive)).toEqual([]);
 });
 

@@ -1,6 +1,6 @@
 import {DAY_MS, HOUR_MS} from '../../src/domain/time';
 import {
-  selectDriveFailure,
+  selectFailure,
   selectLastBackup,
   selectOfferReason,
 } from '../../src/redux/backup/selectors';
@@ -62,10 +62,10 @@ describe('the daily backup', () => {
     const {app, drive} = await createDailyApp();
     drive.isOffline = true;
     await reopenApp(app);
-    expect(selectDriveFailure(app.getState()).code).toBe('OFFLINE');
+    expect(selectFailure(app.getState(), 'drive').code).toBe('OFFLINE');
     drive.isOffline = false;
     await reopenApp(app);
-    expect(selectDriveFailure(app.getState())).toBeNull();
+    expect(selectFailure(app.getState(), 'drive')).toBeNull();
     expect(listCommitNames(drive)).toHaveLength(1);
   });
 });

@@ -16,7 +16,7 @@ test.each([
 test('stores nothing if the drive refuses the login', async () => {
   const app = await createBackupApp();
   const connection = app.dispatch(connectDrive({...app.drive.login, password: 'wrong'}));
-  await expect(connection).rejects.toMatchObject({code: 'UNAUTHORIZED'});
+  await expect(connection).rejects.toMatchObject({code: 'LOGIN_REFUSED'});
   expect(selectDrive(app.getState())).toBeNull();
   expect(listSecrets(app)).not.toContain('wrong');
 });

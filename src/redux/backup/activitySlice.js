@@ -3,18 +3,17 @@ import {stateLoaded} from '../lifecycleActions';
 import {driveConnected, driveDisconnected, keyCreated, separateBackupChosen} from './slice';
 
 /**
- * The running operation, which is never stored. `operation` is 'driveBackup', 'fileBackup',
- * 'restore', 'setup' or null. `driveFailure` is the `{code, details}` of the last drive backup.
+ * The running operation, which is never stored. `operation` is 'drive' or 'file' for a backup to
+ * that destination, 'restore', 'setup' or null. `failures` has the `{code, details}` of the last
+ * backup to each destination.
  */
 export const backupActivitySlice = createSlice({
   name: 'backupActivity',
-  initialState: {operation: null, progress: null, driveFailure: null},
+  initialState: {operation: null, progress: null, failures: {}},
   reducers: {
     operationStarted: (activity, {payload: operation}) => {
       activity.operation = operation;
-      if (operation === 'driveBackup') {
-        activity.driveFailure = null;
-      }
+      delete activity.failures[operation];
     },
     progressChanged: (activity, {payload: progress}) => {
       activity.progress = progress;
@@ -24,15 +23,15 @@ export const backupActivitySlice = createSlice({
     operationEnded: activity => {
       Object.assign(activity, {operation: null, progress: null});
     },
-    driveBackupFailed: (activity, {payload: failure}) => {
-      activity.driveFailure = failure;
+    backupFailed: (activity, {payload: {destination, code, details}}) => {
+      activity.failures[destination] = {code, details};
     },
   },
   extraReducers: builder => {
     builder.addMatcher(
       isAnyOf(stateLoaded, driveConnected, driveDisconnected, keyCreated, separateBackupChosen),
       activity => {
-        activity.driveFailure = null;
+        activity.failures = {};
       },
     );
   },
@@ -43,5 +42,5 @@ export const {
   progressChanged,
   cancellationRequested,
   operationEnded,
-  driveBackupFailed,
+  backupFailed,
 } = backupActivitySlice.actions;

@@ -1,10 +1,11 @@
 import {backUpToDrive} from '../../backup/backUpToDrive';
 import {writeBackupFile} from '../../backup/backupFile';
 import {createSnapshot} from '../../backup/snapshot';
+import {CodedError} from '../../domain/CodedError';
 import {getDayIndex, getDayKey} from '../../domain/time';
 import {selectIsOnboarded} from '../profile/selectors';
 import {selectIsLoaded} from '../session/selectors';
-import {driveBackupFailed} from './activitySlice';
+import {backupFailed} from './activitySlice';
 import {loadCipher} from './backupKey';
 import {runOperation} from './runOperation';
 import {selectBackup, selectOperation} from './selectors';
@@ -21,28 +22,53 @@ const createWriteContext = (context, getState) => {
   };
 };
 
-const recordBackup = ({writerId, createdAt}, destination) =>
-  backupCompleted({writerId, createdAt, destination});
-
-const runDriveBackup = () =>
-  runOperation('driveBackup', async (context, dispatch, getState) => {
-    const {drive, restoredCommitId} = selectBackup(getState());
-    const commit = await backUpToDrive({
-      ...createWriteContext(context, getState),
-      restoredCommitId,
-      isFirstBackup: drive.committedSalts.length === 0 && !drive.isSeparateConfirmed,
-    });
-    dispatch(recordBackup(commit, 'drive'));
+const writeToDrive = (context, {drive, restoredCommitId}) =>
+  backUpToDrive({
+    ...context,
+    restoredCommitId,
+    isFirstBackup: drive.committedSalts.length === 0 && !drive.isSeparateConfirmed,
   });
 
-/** Resolves to whether it succeeded. A failure is kept in state, because no screen may be open. */
-export const backUpNow = () => async dispatch => {
+const writeToFile = async context => {
+  const {storage, fileStore, documentPicker, clock, onProgress, reportError} = context;
+  const dayKey = getDayKey(clock.now(), clock.getUtcOffsetMinutes(clock.now()));
+  const path = `${await storage.getScratchDirectory()}/outgoing.nearkeep`;
   try {
-    await dispatch(runDriveBackup());
+    const commit = await writeBackupFile(context, path);
+    onProgress(null);
+    const isSaved = await documentPicker.saveFile({
+      path,
+      fileName: `Nearkeep backup ${dayKey}.nearkeep`,
+      mimeType: 'application/octet-stream',
+    });
+    if (!isSaved) {
+      throw new CodedError('CANCELED', 'The document picker was dismissed');
+    }
+    return commit;
+  } finally {
+    await fileStore.remove(path).catch(reportError);
+  }
+};
+
+const WRITERS_BY_DESTINATION = {drive: writeToDrive, file: writeToFile};
+
+/**
+ * Backs up to `destination`, 'drive' or 'file', and resolves to whether that succeeded. A failure
+ * is kept in state, because the run outlives its screen.
+ */
+export const backUpTo = destination => async (dispatch, getState) => {
+  const writeBackup = context =>
+    WRITERS_BY_DESTINATION[destination](
+      createWriteContext(context, getState),
+      selectBackup(getState()),
+    );
+  try {
+    const {writerId, createdAt} = await dispatch(runOperation(destination, writeBackup));
+    dispatch(backupCompleted({writerId, createdAt, destination}));
     return true;
   } catch ({code, details}) {
-    if (code !== 'CANCELED' && code !== 'BUSY') {
-      dispatch(driveBackupFailed({code, details}));
+    if (code !== 'CANCELED') {
+      dispatch(backupFailed({destination, code, details}));
     }
     return false;
   }
@@ -67,26 +93,6 @@ export const backUpIfDue =
       drive.lastBackupAt === null ||
       getLocalDayIndex(drive.lastBackupAt) !== getLocalDayIndex(clock.now())
     ) {
-      await dispatch(backUpNow());
+      await dispatch(backUpTo('drive'));
     }
   };
-
-/** Resolves to false if the user dismisses the picker. */
-export const saveBackupFile = () =>
-  runOperation('fileBackup', async (context, dispatch, getState) => {
-    const {storage, fileStore, documentPicker, clock, reportError} = context;
-    const dayKey = getDayKey(clock.now(), clock.getUtcOffsetMinutes(clock.now()));
-    const fileName = `Nearkeep backup ${dayKey}.nearkeep`;
-    const path = `${await storage.getScratchDirectory()}/outgoing.nearkeep`;
-    try {
-      const commit = await writeBackupFile(createWriteContext(context, getState), path);
-      const mimeType = 'application/octet-stream';
-      const isSaved = await documentPicker.saveFile({path, fileName, mimeType});
-      if (isSaved) {
-        dispatch(recordBackup(commit, 'file'));
-      }
-      return isSaved;
-    } finally {
-      await fileStore.remove(path).catch(reportError);
-    }
-  });

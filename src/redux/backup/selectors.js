@@ -20,7 +20,7 @@ export const selectOperation = state => state.backupActivity.operation;
 
 export const selectProgress = state => state.backupActivity.progress;
 
-export const selectDriveFailure = state => state.backupActivity.driveFailure;
+export const selectFailure = (state, destination) => state.backupActivity.failures[destination] ?? null;
 
 /** The drive's directories under earlier passphrases, once the current one has a commit. */
 export const selectPreviousSalts = createSelector([selectBackup], ({drive, key}) =>
@@ -28,6 +28,9 @@ export const selectPreviousSalts = createSelector([selectBackup], ({drive, key})
     ? drive.committedSalts.filter(saltHex => saltHex !== key.saltHex)
     : [],
 );
+
+export const selectHasRecentBackup = (state, nowMs) =>
+  nowMs - (selectLastBackup(state)?.createdAt ?? -Infinity) < OFFER_INTERVAL_MS;
 
 const hasNoteOrPhoto = weakMapMemoize(moments =>
   moments.some(moment => moment.note !== null || listPhotos(moment).length > 0),
@@ -42,7 +45,7 @@ export const selectOfferReason = (state, nowMs) => {
     return null;
   }
   if (lastBackup) {
-    return isOlderThanInterval(lastBackup.createdAt) ? 'overdue' : null;
+    return selectHasRecentBackup(state, nowMs) ? null : 'overdue';
   }
   const isDue =
     isOlderThanInterval(selectProfile(state).createdAt) ||

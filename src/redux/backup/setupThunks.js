@@ -56,7 +56,11 @@ const parseLogin = ({address, username, password}) => {
 export const connectDrive = typedLogin =>
   runOperation('setup', async ({fetch, clock, crypto, storage, signal}, dispatch) => {
     const {url, username, password} = parseLogin(typedLogin);
-    await createWebDavTarget({fetch, clock, url, username, password, signal}).checkAccess();
+    const target = createWebDavTarget({fetch, clock, url, username, password, signal});
+    await target.checkAccess().catch(error => {
+      // UNAUTHORIZED asks the user to reconnect, which is what they are doing.
+      throw error.code === 'UNAUTHORIZED' ? new CodedError('LOGIN_REFUSED', error.message) : error;
+    });
     const secretName = `drivePassword.${crypto.randomUuid()}`;
     await storage.addSecret(secretName, password);
     throwIfCanceled(signal);

@@ -1,4 +1,7 @@
-import {backupRoutes} from '../backup/routes';
+import {selectResumeChoice} from '../../redux/backup/selectors';
+import {selectIsOnboarded} from '../../redux/profile/selectors';
+import ResumePeopleScreen from '../backup/ResumePeopleScreen';
+import {backupRoutes, restoreRoutes} from '../backup/routes';
 import {booksRoutes} from '../books/routes';
 import {mediaRoutes} from '../media/routes';
 import {memoriesRoutes} from '../memories/routes';
@@ -10,11 +13,10 @@ import {privacyRoutes} from '../privacy/routes';
 import {timelineRoutes} from '../timeline/routes';
 import TabNavigator from './TabNavigator';
 
-// The first entry of each map is the bottom of the stack. The backup routes are in both, because a
-// restore on a fresh install completes onboarding while its screen is open.
-export const ROUTES_BEFORE_ONBOARDING = {...onboardingRoutes, ...backupRoutes};
+// The first entry of each map is the bottom of the stack.
+const ROUTES_BEFORE_ONBOARDING = {...onboardingRoutes, ...restoreRoutes};
 
-export const ROUTES_AFTER_ONBOARDING = {
+const ROUTES_AFTER_ONBOARDING = {
   Tabs: TabNavigator,
   ...timelineRoutes,
   ...memoriesRoutes,
@@ -24,5 +26,15 @@ export const ROUTES_AFTER_ONBOARDING = {
   ...nearbyRoutes,
   ...privacyRoutes,
   ...backupRoutes,
-  PermissionsAfterRestore: PermissionsScreen,
+};
+
+// A restore ends with these steps. They follow stored state, so a killed app returns to them.
+const ROUTES_FOR_NEW_PHONE = {PermissionsAfterRestore: PermissionsScreen};
+const ROUTES_FOR_RESUME_CHOICE = {ResumePeople: ResumePeopleScreen};
+
+export const selectRoutes = state => {
+  if (selectResumeChoice(state)) {
+    return selectIsOnboarded(state) ? ROUTES_FOR_RESUME_CHOICE : ROUTES_FOR_NEW_PHONE;
+  }
+  return selectIsOnboarded(state) ? ROUTES_AFTER_ONBOARDING : ROUTES_BEFORE_ONBOARDING;
 };

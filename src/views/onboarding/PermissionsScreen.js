@@ -12,7 +12,7 @@ import {useServices} from '../hooks/useServices';
 import {listPermissionSteps} from './permissionSteps';
 
 /** A refusal continues like a grant; the Timeline banner then names what is missing. */
-const PermissionsScreen = ({navigation, route}) => {
+const PermissionsScreen = ({navigation}) => {
   const dispatch = useDispatch();
   const {permissions, platform, reportError} = useServices();
   const [stepIndex, setStepIndex] = useState(0);
@@ -27,10 +27,6 @@ const PermissionsScreen = ({navigation, route}) => {
       AccessibilityInfo.announceForAccessibility(nextStep.title);
     } else {
       dispatch(completeOnboarding());
-      // After a restore this screen is stacked on the tabs.
-      if (route.name === 'PermissionsAfterRestore') {
-        navigation.popToTop();
-      }
     }
   };
 
@@ -53,6 +49,7 @@ const PermissionsScreen = ({navigation, route}) => {
     <Screen
       title="Automatic moments"
       subtitle={progressText}
+      hasBackButton={stepIndex > 0 || navigation.canGoBack()}
       onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
       footer={footer}
     >

@@ -1,3 +1,4 @@
+import BackupSettingsRow from '../backup/BackupSettingsRow';
 import BadgesSettingsRow from '../badges/BadgesSettingsRow';
 import ListCard from '../components/ListCard';
 import Screen from '../components/Screen';
@@ -19,6 +20,7 @@ const SettingsScreen = () => (
     </ListCard>
     <SectionLabel>Privacy</SectionLabel>
     <ListCard>
+      <BackupSettingsRow />
       <RegenerateCodeRow />
     </ListCard>
     <ListCard>
