@@ -88,7 +88,9 @@ export const createAppWithHistory = async ({photoByteCounts = [100, 200], ...opt
 
 /** Resolves to the failure's code, or null after a success. */
 export const backUp = async (app, destination = 'drive') =>
-  (await app.dispatch(backUpTo(destination))) ? null : (selectFailure(app.getState(), destination)?.code ?? 'CANCELED');
+  (await app.dispatch(backUpTo(destination)))
+    ? null
+    : (selectFailure(app.getState(), destination)?.code ?? 'CANCELED');
 
 export const saveFile = async app => {
   await backUp(app, 'file');

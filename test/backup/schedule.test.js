@@ -1,9 +1,5 @@
 import {DAY_MS, HOUR_MS} from '../../src/domain/time';
-import {
-  selectFailure,
-  selectLastBackup,
-  selectOfferReason,
-} from '../../src/redux/backup/selectors';
+import {selectFailure, selectLastBackup, selectOfferReason} from '../../src/redux/backup/selectors';
 import {dismissOffer} from '../../src/redux/backup/setupThunks';
 import {dailyBackupChanged} from '../../src/redux/backup/slice';
 import {TEST_START_TIME_MS} from '../factories/createTestApp';

@@ -20,7 +20,8 @@ export const selectOperation = state => state.backupActivity.operation;
 
 export const selectProgress = state => state.backupActivity.progress;
 
-export const selectFailure = (state, destination) => state.backupActivity.failures[destination] ?? null;
+export const selectFailure = (state, destination) =>
+  state.backupActivity.failures[destination] ?? null;
 
 /** The drive's directories under earlier passphrases, once the current one has a commit. */
 export const selectPreviousSalts = createSelector([selectBackup], ({drive, key}) =>

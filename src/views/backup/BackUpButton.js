@@ -20,7 +20,7 @@ const BackUpButton = ({destination, title, progressTitle}) => {
   const startBackup = () =>
     hasPassphrase ? backUp(destination) : navigation.navigate('BackupPassphrase', {destination});
 
-  return <Button title={title} disabled={operation !== null} onPress={startBackup} />;
+  return <Button title={title} isDisabled={operation !== null} onPress={startBackup} />;
 };
 
 export default BackUpButton;

@@ -36,11 +36,12 @@ const BackupChoiceStep = ({backups}) => {
       }),
     );
 
-  const footer = isRunning ? (
-    <TransferProgress title="Restoring" />
-  ) : (
-    <Button title="Restore this backup" onPress={restore} />
-  );
+  const footer =
+    isRunning && !replacement && !partialRestore ? (
+      <TransferProgress title="Restoring" />
+    ) : (
+      <Button title="Restore this backup" onPress={restore} />
+    );
 
   return (
     <Screen title="Restore" footer={footer}>

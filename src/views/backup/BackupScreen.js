@@ -25,14 +25,14 @@ const BackupScreen = ({navigation}) => {
           icon="key-outline"
           title={hasPassphrase ? 'Change passphrase' : 'Set a passphrase'}
           subtitle="It locks your backups, and can’t be recovered"
-          disabled={isBusy}
+          isDisabled={isBusy}
           onPress={() => navigation.navigate('BackupPassphrase')}
         />
         <ListRow
           icon="backup-restore"
           title="Restore"
           subtitle="From a backup file or your drive"
-          disabled={isBusy}
+          isDisabled={isBusy}
           onPress={() => navigation.navigate('Restore')}
         />
       </ListCard>

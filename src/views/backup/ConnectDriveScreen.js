@@ -43,13 +43,9 @@ const ConnectDriveScreen = ({navigation, route}) => {
   return (
     <Screen
       title="Connect a drive"
-      footer={
-        <>
-          <FailureBanner failure={task.failure} />
-          <Button title="Connect" isBusy={task.isRunning} onPress={submit} />
-        </>
-      }
+      footer={<Button title="Connect" isBusy={task.isRunning} onPress={submit} />}
     >
+      <FailureBanner failure={task.failure} />
       <Text color="secondaryText">
         Nextcloud, ownCloud, pCloud, Koofr and most home servers have a WebDAV address. The drive
         only ever sees encrypted data.

@@ -23,7 +23,7 @@ const DisconnectDriveRow = () => {
       <ListRow
         icon="link-variant-off"
         title="Disconnect drive"
-        disabled={isBusy}
+        isDisabled={isBusy}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog

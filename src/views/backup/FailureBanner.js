@@ -8,7 +8,8 @@ const FailureBanner = ({failure, onReconnect}) => {
     return null;
   }
   const {needsReconnection, ...bannerProps} = description;
-  const action = needsReconnection && onReconnect && {actionTitle: 'Reconnect', onAction: onReconnect};
+  const action = needsReconnection &&
+    onReconnect && {actionTitle: 'Reconnect', onAction: onReconnect};
 
   return <Banner tone="error" {...bannerProps} {...action} />;
 };

@@ -14,7 +14,10 @@ const RestoreBackupScreen = ({navigation, route}) => {
 
   useEffect(
     () =>
-      navigation.addListener('beforeRemove', () => filePath && dispatch(discardBackupFile(filePath))),
+      navigation.addListener(
+        'beforeRemove',
+        () => filePath && dispatch(discardBackupFile(filePath)),
+      ),
     [navigation, dispatch, filePath],
   );
 

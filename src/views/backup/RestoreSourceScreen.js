@@ -16,7 +16,10 @@ const RestoreSourceScreen = ({navigation}) => {
   const {runTask, isRunning, failure} = useBackupTask();
 
   const openFile = () =>
-    runTask(pickBackupFile(), filePath => filePath && navigation.navigate('RestoreBackup', {filePath}));
+    runTask(
+      pickBackupFile(),
+      filePath => filePath && navigation.navigate('RestoreBackup', {filePath}),
+    );
 
   const openConnectScreen = () => navigation.navigate('ConnectDrive', {isForRestore: true});
 
@@ -41,7 +44,7 @@ const RestoreSourceScreen = ({navigation}) => {
       >
         <Button
           title={drive ? 'Restore from this drive' : 'Connect a drive'}
-          disabled={isRunning}
+          isDisabled={isRunning}
           onPress={drive ? () => navigation.navigate('RestoreBackup') : openConnectScreen}
         />
       </DestinationCard>

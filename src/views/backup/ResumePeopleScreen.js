@@ -38,7 +38,10 @@ const ResumePeopleScreen = () => {
       title="Welcome back"
       hasBackButton={false}
       footer={
-        <Button title={buttonTitle} onPress={() => dispatch(resumeRestoredConnections(selectedIds))} />
+        <Button
+          title={buttonTitle}
+          onPress={() => dispatch(resumeRestoredConnections(selectedIds))}
+        />
       }
     >
       <Banner

@@ -5,7 +5,8 @@ import {formatByteCount} from '../../domain/format';
 const FIELD_ERRORS = {
   INVALID_ADDRESS: {address: 'Enter a web address, such as cloud.example.com/webdav.'},
   INSECURE_ADDRESS: {
-    address: 'An http: address would send your password unprotected. Use one that starts with https:.',
+    address:
+      'An http: address would send your password unprotected. Use one that starts with https:.',
   },
   ADDRESS_HAS_LOGIN: {address: 'Enter the address alone. Your user name and password go below.'},
   INVALID_USERNAME: {username: 'Enter your user name. It can’t contain a colon.'},
@@ -22,7 +23,8 @@ const DESCRIPTIONS = {
   OFFLINE: () => ({
     icon: 'cloud-off-outline',
     title: 'Backup needs internet',
-    message: 'Everything else keeps working. If you’re online, your drive may be down or at another address.',
+    message:
+      'Everything else keeps working. If you’re online, your drive may be down or at another address.',
   }),
   UNAUTHORIZED: () => ({
     icon: 'account-key-outline',
@@ -58,7 +60,8 @@ const DESCRIPTIONS = {
   }),
   NO_BACKUP: () => ({
     title: 'No backup found',
-    message: 'There’s no Nearkeep backup at this address. Check that it’s the one you backed up to.',
+    message:
+      'There’s no Nearkeep backup at this address. Check that it’s the one you backed up to.',
     needsReconnection: true,
   }),
   DAMAGED: () => ({

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {cancellationRequested} from '../../redux/backup/activitySlice';
@@ -30,6 +31,8 @@ export const useBackupTask = () => {
       return;
     }
     isRunningRef.current = true;
+    // The keyboard would cover the progress or the failure.
+    Keyboard.dismiss();
     setIsRunning(true);
     setFailure(null);
     let result;

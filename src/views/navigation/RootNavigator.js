@@ -27,11 +27,7 @@ const RootNavigator = () => {
   usePendingRoute(navigationRef, isReady);
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={theme}
-      onReady={() => setIsReady(true)}
-    >
+    <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
       <View aria-hidden={isLocked} style={isLocked ? styles.hidden : styles.fill}>
         <Stack.Navigator
           screenOptions={{
