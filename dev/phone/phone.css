@@ -20,6 +20,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* A page cannot set env(safe-area-inset-*), so this overrides the element that measures them. */
 [style*='safe-area-inset-top'] {
   padding: 47px 0 34px !important;

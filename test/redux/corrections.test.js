@@ -1,6 +1,7 @@
 import {getMomentRange} from '../../src/domain/corrections';
 import {MAX_MOMENT_DURATION_MS} from '../../src/domain/moments';
 import {HOUR_MS, MINUTE_MS} from '../../src/domain/time';
+import {selectBookCover, selectBookSummary} from '../../src/redux/books/selectors';
 import {addMissedMoment, editMomentTimes} from '../../src/redux/moments/correctionThunks';
 import {createClosedMoment, createPhotoRow} from '../factories/createClosedMoment';
 import {createTestApp, TEST_START_TIME_MS} from '../factories/createTestApp';
@@ -86,6 +87,26 @@ describe('editMomentTimes', () => {
     app.dispatch(editMomentTimes(id, createRange('2026-09-10T12:00Z')));
     await app.launchApp();
     expect(app.getState().moments).toEqual({'2026-09': [expect.objectContaining({id, media})]});
+  });
+
+  test('updates the books of both months', () => {
+    const photo = createPhotoRow();
+    app.addMoment({connectionId, startAt: '2026-10-02T12:00Z'});
+    const {id} = app.addMoment({connectionId, favorite: true, media: [photo]});
+    const listBooks = () =>
+      ['2026-09', '2026-10'].map(monthKey => [
+        selectBookSummary(app.getState(), monthKey)?.momentCount,
+        selectBookCover(app.getState(), monthKey),
+      ]);
+    expect(listBooks()).toEqual([
+      [undefined, null],
+      [2, photo],
+    ]);
+    app.dispatch(editMomentTimes(id, createRange('2026-09-10T12:00Z')));
+    expect(listBooks()).toEqual([
+      [1, photo],
+      [1, null],
+    ]);
   });
 
   test('refuses an ongoing moment', async () => {

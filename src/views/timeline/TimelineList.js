@@ -1,6 +1,6 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {useCallback, useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 
@@ -18,6 +18,9 @@ import TimelineRow from './TimelineRow';
 // Without this, a list at its top stays on the previous first row when a new month begins.
 const VISIBLE_CONTENT_POSITION = {autoscrollToTopThreshold: 40};
 
+// The default is unlimited, and a fast scroll can then leave many unused rows mounted.
+const MAX_RECYCLED_ROW_COUNT = 20;
+
 const getItemKey = item => item.key;
 
 // Rows are recycled within a type, and a card with media has a different structure and height.
@@ -27,15 +30,14 @@ const getItemType = item =>
 /** Loads months as the user scrolls. `ref.jumpToDate` takes a yyyy-mm or yyyy-mm-dd key. */
 const TimelineList = ({connectionId, ref}) => {
   const listRef = useRef(null);
-  const pendingDateKeyRef = useRef(null);
-  // Each page change is a new object, so that a jump within the loaded months also renders.
-  const [page, setPage] = useState({monthCount: PAGE_MONTH_COUNT});
+  const [monthCount, setMonthCount] = useState(PAGE_MONTH_COUNT);
+  const [jump, setJump] = useState({id: 0, dateKey: null});
   const monthKeys = useSelector(
     state => selectTimelineMonthKeys(state, connectionId),
     shallowEqual,
   );
   const items = useSelector(
-    state => selectTimelineItems(state, connectionId, page.monthCount),
+    state => selectTimelineItems(state, connectionId, monthCount),
     shallowEqual,
   );
   useScrollToTop(listRef);
@@ -43,21 +45,14 @@ const TimelineList = ({connectionId, ref}) => {
   useImperativeHandle(ref, () => ({
     jumpToDate: dateKey => {
       const newerMonthCount = monthKeys.filter(monthKey => monthKey > dateKey).length;
-      pendingDateKeyRef.current = dateKey;
-      setPage({monthCount: Math.max(page.monthCount, newerMonthCount + PAGE_MONTH_COUNT)});
+      setMonthCount(newerMonthCount + PAGE_MONTH_COUNT);
+      setJump({id: jump.id + 1, dateKey});
     },
   }));
 
-  useEffect(() => {
-    if (pendingDateKeyRef.current !== null) {
-      listRef.current.scrollToIndex({index: findItemIndex(items, pendingDateKeyRef.current)});
-      pendingDateKeyRef.current = null;
-    }
-  }, [page, items]);
-
   const loadNextPage = () => {
-    if (page.monthCount < monthKeys.length) {
-      setPage({monthCount: page.monthCount + PAGE_MONTH_COUNT});
+    if (monthCount < monthKeys.length) {
+      setMonthCount(monthCount + PAGE_MONTH_COUNT);
     }
   };
 
@@ -71,16 +66,23 @@ const TimelineList = ({connectionId, ref}) => {
     [connectionId],
   );
 
+  // A jump to the first item also shows the ongoing moments above it.
+  const jumpIndex = jump.dateKey === null ? 0 : findItemIndex(items, jump.dateKey);
+
+  // A jump mounts a new list, because scrollToIndex misses a target beyond many unmeasured rows.
   return (
     <FlashList
+      key={jump.id}
       ref={listRef}
       testID="timeline-list"
       data={items}
+      initialScrollIndex={jumpIndex > 0 ? jumpIndex : null}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       ListHeaderComponent={<TimelineListHeader connectionId={connectionId} />}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       contentContainerStyle={styles.content}
