@@ -94,12 +94,12 @@ export const backUp = async (app, destination = 'drive') =>
 
 export const saveFile = async app => {
   await backUp(app, 'file');
-  return app.services.documentPicker.savedFiles.at(-1).bytes;
+  return app.fakes.documentPicker.savedFiles.at(-1).bytes;
 };
 
 /** Restores the newest backup of the drive or, with `fileBytes`, that file. */
 export const restore = async (app, {passphrase = PASSPHRASE, fileBytes, ...confirmations} = {}) => {
-  app.services.documentPicker.nextFileBytes = fileBytes ?? null;
+  app.fakes.documentPicker.nextFileBytes = fileBytes ?? null;
   const filePath = await app.dispatch(pickBackupFile());
   const [backup] = await app.dispatch(findBackups({filePath, passphrase}));
   return app.dispatch(
