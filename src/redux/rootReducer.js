@@ -6,7 +6,9 @@ import {badgesSlice} from './badges/slice';
 import {booksSlice} from './books/slice';
 import {connectionsSlice} from './connections/slice';
 import {detectionSlice} from './detection/slice';
+import {findSignalsSlice} from './finds/signalsSlice';
 import {findsSlice} from './finds/slice';
+import {greetingActivitySlice} from './greetings/activitySlice';
 import {greetingsSlice} from './greetings/slice';
 import {highlightSlice} from './highlight/slice';
 import {stateLoaded} from './lifecycleActions';
@@ -25,7 +27,9 @@ const reduceSlices = combineSlices(
   booksSlice,
   connectionsSlice,
   detectionSlice,
+  findSignalsSlice,
   findsSlice,
+  greetingActivitySlice,
   greetingsSlice,
   highlightSlice,
   momentsSlice,
