@@ -85,3 +85,6 @@ export const createPosterContent = ({monthKey, source, options, coverMediaId}) =
     names: options.showsNames ? source.names : [],
   };
 };
+
+export const hasFooterText = ({note, placeNames, stats}) =>
+  note !== null || placeNames.length > 0 || stats !== null;

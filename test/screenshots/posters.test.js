@@ -1,7 +1,6 @@
 // Writes contact sheets of exported posters: one column for each style, one row for each variant.
 import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {PNG} from 'pngjs';
 import {connectionChanged} from '../../src/redux/connections/slice';
 import {momentSaved} from '../../src/redux/moments/slice';
 import {openPreview} from '../browser/harness/openPreview';
@@ -10,83 +9,61 @@ import {savePoster} from '../browser/savePoster';
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
 const STYLE_NAMES = ['Classic', 'Cover', 'Scrapbook', 'Midnight', 'Calendar'];
 const MONTH_KEY = '2026-09';
-const REDUCTION = 3;
-const GAP_PX = 12;
 
 // The sheets only serve the eye, so `npm run test:browser` leaves them out.
 const testSheet = globalThis.SAVES_SCREENSHOTS ? test : test.skip;
 
-const reduceImage = image => {
-  const reduced = new PNG({width: image.width / REDUCTION, height: image.height / REDUCTION});
-  const sums = new Uint16Array(reduced.data.length);
-  for (let y = 0; y < image.height; y += 1) {
-    const rowOffset = Math.floor(y / REDUCTION) * reduced.width * 4;
-    for (let index = 0; index < image.width * 4; index += 1) {
-      const reducedIndex = rowOffset + Math.floor(index / 4 / REDUCTION) * 4 + (index % 4);
-      sums[reducedIndex] += image.data[y * image.width * 4 + index];
+/** Runs in the page. Takes rows of PNG images as base64, and returns them as one. */
+const drawSheet = async rows => {
+  const [width, height, gap] = [360, 450, 12];
+  const getOffset = (index, size) => gap + index * (size + gap);
+  const canvas = document.createElement('canvas');
+  canvas.width = getOffset(rows[0].length, width);
+  canvas.height = getOffset(rows.length, height);
+  const context = canvas.getContext('2d');
+  context.imageSmoothingQuality = 'high';
+  context.fillStyle = '#dcd6d0';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  for (const [rowIndex, sources] of rows.entries()) {
+    for (const [index, source] of sources.entries()) {
+      const image = Object.assign(new Image(), {src: `data:image/png;base64,${source}`});
+      await image.decode();
+      context.drawImage(image, getOffset(index, width), getOffset(rowIndex, height), width, height);
     }
   }
-  reduced.data.set(sums.map(sum => sum / REDUCTION ** 2));
-  return reduced;
-};
-
-const writeSheet = async (name, rows) => {
-  const {width, height} = rows[0][0];
-  const getOffset = (index, size) => GAP_PX + index * (size + GAP_PX);
-  const sheet = new PNG({
-    width: getOffset(STYLE_NAMES.length, width),
-    height: getOffset(rows.length, height),
-  });
-  sheet.data.fill(Buffer.from([220, 214, 208, 255]));
-  rows.forEach((images, rowIndex) =>
-    images.forEach((image, index) =>
-      image.bitblt(
-        sheet,
-        0,
-        0,
-        width,
-        height,
-        getOffset(index, width),
-        getOffset(rowIndex, height),
-      ),
-    ),
-  );
-  await mkdir(OUTPUT_DIRECTORY, {recursive: true});
-  await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.png`), PNG.sync.write(sheet));
+  return canvas.toDataURL().split(',')[1];
 };
 
 const exportEachStyle = async phone => {
   const images = [];
   for (const name of STYLE_NAMES) {
     await phone.getByRole('radio', name).click();
-    images.push(reduceImage(await savePoster(phone)));
+    images.push((await savePoster(phone)).toString('base64'));
   }
   return images;
 };
 
-/** Opens the editor, presses `toggleNames`, and returns a function that sets the photo count. */
-const openEditor = async (phone, toggleNames) => {
+/** Presses `toggleNames`, then exports a row for each of `photoCounts`, which must descend. */
+const writeSheet = async (phone, name, {toggleNames, photoCounts}) => {
   await phone.navigate('PosterEditor', {monthKey: MONTH_KEY});
+  await phone.getByText('Photos · 6 of 6').waitFor();
   await phone.getByText(/unlock at/).waitFor({state: 'hidden'});
-  for (const name of toggleNames) {
-    await phone.getByRole('checkbox', name).click();
+  for (const toggleName of toggleNames) {
+    await phone.getByRole('checkbox', toggleName).click();
   }
-  const chosenPhotos = phone.getByRole('checkbox', /on the poster/);
-  return async photoCount => {
-    while (!(await phone.getByText(`Photos · ${photoCount} of 6`).isVisible())) {
-      await chosenPhotos.last().click();
-    }
-  };
-};
-
-const exportRows = async (phone, toggleNames, photoCounts) => {
-  const setPhotoCount = await openEditor(phone, toggleNames);
   const rows = [];
   for (const photoCount of photoCounts) {
-    await setPhotoCount(photoCount);
+    while (!(await phone.getByText(`Photos · ${photoCount} of 6`).isVisible())) {
+      await phone
+        .getByRole('checkbox', /on the poster/)
+        .last()
+        .click();
+    }
     rows.unshift(await exportEachStyle(phone));
   }
-  return rows;
+  await mkdir(OUTPUT_DIRECTORY, {recursive: true});
+  const sheet = await phone.page.evaluate(drawSheet, rows);
+  await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.png`), sheet, 'base64');
 };
 
 testSheet(
@@ -94,10 +71,10 @@ testSheet(
   async () => {
     const {phoneA} = await openPreview({data: 'sample'});
 
-    await writeSheet(
-      'poster-styles',
-      await exportRows(phoneA, ['Notes', 'Places', 'Name'], [6, 3, 1, 0]),
-    );
+    await writeSheet(phoneA, 'poster-styles', {
+      toggleNames: ['Notes', 'Places', 'Name'],
+      photoCounts: [6, 3, 1, 0],
+    });
   },
   300_000,
 );
@@ -107,7 +84,10 @@ testSheet(
   async () => {
     const {phoneA} = await openPreview({data: 'sample'});
 
-    await writeSheet('poster-styles-bare', await exportRows(phoneA, ['Stats'], [5, 4, 2, 0]));
+    await writeSheet(phoneA, 'poster-styles-bare', {
+      toggleNames: ['Stats'],
+      photoCounts: [5, 4, 2, 0],
+    });
   },
   300_000,
 );
@@ -129,10 +109,10 @@ testSheet(
       momentSaved({moment: {...moments[MONTH_KEY].at(-1), note, favorite: true}}),
     );
 
-    await writeSheet(
-      'poster-styles-long',
-      await exportRows(phoneA, ['Notes', 'Places', 'Name'], [6, 3, 0]),
-    );
+    await writeSheet(phoneA, 'poster-styles-long', {
+      toggleNames: ['Notes', 'Places', 'Name'],
+      photoCounts: [6, 1],
+    });
   },
   300_000,
 );

@@ -16,7 +16,7 @@ const BadgeRow = ({badgeId, earnedAt, progress, target}) => {
   const isEarned = earnedAt !== undefined;
 
   return (
-    <View accessible style={styles.row}>
+    <View accessible tabIndex={0} style={styles.row}>
       <BadgeMedal badgeId={badgeId} isEarned={isEarned} />
       <View style={styles.text}>
         <Text variant="strong">{title}</Text>

@@ -28,9 +28,9 @@ const BookHero = ({monthKey, people, height}) => {
           <Scrim topOpacity={0.5} bottomOpacity={0.9} />
         </Photo>
       ) : (
-        <View style={[styles.logo, {top: height * 0.24}]}>
+        <View style={styles.logo}>
           <Logo
-            size={height * 0.32}
+            size={height * 0.3}
             rightColor={placeholder.light}
             centerColor={placeholder.medium}
           />
@@ -41,7 +41,7 @@ const BookHero = ({monthKey, people, height}) => {
           {formatMonth(monthKey)}
         </Text>
         <Text color="white" maxScale={1.4} numberOfLines={2}>
-          With {formatNameList(names)}
+          With {formatNameList(names, 4)}
         </Text>
       </View>
       <View style={styles.sheetTop} />
@@ -51,7 +51,7 @@ const BookHero = ({monthKey, people, height}) => {
 
 const useStyles = createStylesHook(({colors}) => ({
   hero: {justifyContent: 'flex-end', marginHorizontal: -SPACING.lg, marginBottom: -SPACING.sm},
-  logo: {position: 'absolute', alignSelf: 'center'},
+  logo: {alignSelf: 'center', marginTop: 48, marginBottom: SPACING.lg},
   titles: {paddingHorizontal: 20, paddingBottom: 14},
   // The overlap keeps the cover from showing as a hairline on fractional pixels.
   sheetTop: {

@@ -18,6 +18,7 @@ import MomentChoiceSheet from './MomentChoiceSheet';
 import {useOpenMoments} from './useOpenMoments';
 
 const HERO_HEIGHT_FRACTION = 0.36;
+const MIN_HERO_HEIGHT = 230;
 
 // The hero's title reaches the back button when this much of the hero is left below the inset.
 const COLLAPSED_HERO_HEIGHT = 150;
@@ -26,7 +27,7 @@ const BookScreen = ({route}) => {
   const {monthKey} = route.params;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const heroHeight = useWindowDimensions().height * HERO_HEIGHT_FRACTION;
+  const heroHeight = Math.max(MIN_HERO_HEIGHT, useWindowDimensions().height * HERO_HEIGHT_FRACTION);
   const book = useSelector(state => selectBook(state, monthKey));
   const {openMoments, sheetProps} = useOpenMoments();
   const [arePhotosExpanded, setArePhotosExpanded] = useState(false);
@@ -41,7 +42,7 @@ const BookScreen = ({route}) => {
   const collapseOffset = Math.max(SPACING.lg, heroHeight - insets.top - COLLAPSED_HERO_HEIGHT);
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, {paddingBottom: insets.bottom}]}>
       <View style={[styles.bar, isHeroCollapsed && styles.solidBar]}>
         <Header title={isHeroCollapsed && formatMonth(monthKey)} />
       </View>
@@ -66,10 +67,7 @@ const BookScreen = ({route}) => {
         // Pulling the hero down would put the white back button on the light background.
         bounces={false}
         maintainVisibleContentPosition={{disabled: true}}
-        contentContainerStyle={{
-          paddingHorizontal: SPACING.lg,
-          paddingBottom: insets.bottom + SPACING.lg,
-        }}
+        contentContainerStyle={styles.list}
       />
       <MomentChoiceSheet {...sheetProps} />
     </View>
@@ -79,6 +77,7 @@ const BookScreen = ({route}) => {
 const useStyles = createStylesHook(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.background},
   bar: {position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1},
+  list: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg},
   solidBar: {backgroundColor: colors.header},
 }));
 

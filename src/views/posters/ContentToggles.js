@@ -10,7 +10,8 @@ const TOGGLES = [
   {option: 'showsNames', title: 'Name'},
 ];
 
-const ContentToggles = ({source, options, onChange}) => {
+/** `children` are further chips, which follow the toggles. */
+const ContentToggles = ({source, options, onChange, children}) => {
   const showToast = useToast();
 
   return (
@@ -31,6 +32,7 @@ const ContentToggles = ({source, options, onChange}) => {
           />
         );
       })}
+      {children}
     </ChipRow>
   );
 };

@@ -2,13 +2,12 @@ import {useState} from 'react';
 
 import {formatDate} from '../../domain/format';
 import BottomSheet from '../components/BottomSheet';
+import Chip from '../components/Chip';
 import ChoiceRow from '../components/ChoiceRow';
 import ListCard from '../components/ListCard';
-import ListRow from '../components/ListRow';
 
 const NotePicker = ({noteMoments, selectedMoment, onSelect}) => {
   const [isOpen, setIsOpen] = useState(false);
-  const formatDay = moment => formatDate(moment.startAt, moment.startOffsetMinutes, 'short');
 
   const selectMoment = moment => {
     onSelect(moment.id);
@@ -17,21 +16,14 @@ const NotePicker = ({noteMoments, selectedMoment, onSelect}) => {
 
   return (
     <>
-      <ListCard>
-        <ListRow
-          icon="format-quote-close"
-          title="Choose the note"
-          subtitle={`Showing the one from ${formatDay(selectedMoment)}`}
-          onPress={() => setIsOpen(true)}
-        />
-      </ListCard>
+      <Chip icon="format-quote-close" title="Choose note" onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <BottomSheet isVisible title="Choose the note" onClose={() => setIsOpen(false)}>
+        <BottomSheet isVisible title="Choose note" onClose={() => setIsOpen(false)}>
           <ListCard role="radiogroup" aria-label="Note">
             {noteMoments.map(moment => (
               <ChoiceRow
                 key={moment.id}
-                title={formatDay(moment)}
+                title={formatDate(moment.startAt, moment.startOffsetMinutes, 'short')}
                 subtitle={moment.note}
                 isSelected={moment === selectedMoment}
                 onPress={() => selectMoment(moment)}

@@ -7,8 +7,11 @@ import ContentToggles from './ContentToggles';
 import NotePicker from './NotePicker';
 import PhotoPicker from './PhotoPicker';
 
-/** `draft` is the result of usePosterDraft. */
-const PosterControls = ({draft: {connections, source, content, options, changeOptions}}) => {
+/** `draft` is the result of usePosterDraft. The photos come last; `onRevealPhotos` scrolls there. */
+const PosterControls = ({draft, onRevealPhotos}) => {
+  const {connections, source, content, options, changeOptions} = draft;
+  const canChoosePhotos = options.showsPhotos && source.photos.length > 0;
+
   const renderPersonChip = (connectionId, title) => (
     <Chip
       key={connectionId}
@@ -34,15 +37,19 @@ const PosterControls = ({draft: {connections, source, content, options, changeOp
         </ChipRow>
       )}
       <SectionLabel>Show on poster</SectionLabel>
-      <ContentToggles source={source} options={options} onChange={changeOptions} />
-      {options.showsNote && source.noteMoments.length > 1 && (
-        <NotePicker
-          noteMoments={source.noteMoments}
-          selectedMoment={resolveNoteMoment(source, options)}
-          onSelect={noteMomentId => changeOptions({noteMomentId})}
-        />
-      )}
-      {options.showsPhotos && source.photos.length > 0 && (
+      <ContentToggles source={source} options={options} onChange={changeOptions}>
+        {canChoosePhotos && (
+          <Chip icon="image-multiple-outline" title="Choose photos" onPress={onRevealPhotos} />
+        )}
+        {options.showsNote && source.noteMoments.length > 1 && (
+          <NotePicker
+            noteMoments={source.noteMoments}
+            selectedMoment={resolveNoteMoment(source, options)}
+            onSelect={noteMomentId => changeOptions({noteMomentId})}
+          />
+        )}
+      </ContentToggles>
+      {canChoosePhotos && (
         <PhotoPicker
           key={options.connectionId}
           photos={source.photos}

@@ -26,6 +26,7 @@ const PosterEditorScreen = ({navigation, route}) => {
   const [posterStyle, setPosterStyle] = useState(POSTER_STYLES[0]);
   const [loadTracker] = useState(createLoadTracker);
   const posterRef = useRef(null);
+  const scrollRef = useRef(null);
 
   if (draft.connections.length === 0) {
     return (
@@ -59,6 +60,7 @@ const PosterEditorScreen = ({navigation, route}) => {
     >
       {isPreviewFixed && <View style={styles.fixedPreview}>{preview}</View>}
       <ScrollView
+        ref={scrollRef}
         contentContainerStyle={[styles.controls, !isPreviewFixed && styles.scrollingPreview]}
       >
         {!isPreviewFixed && preview}
@@ -67,7 +69,7 @@ const PosterEditorScreen = ({navigation, route}) => {
           selectedStyle={posterStyle}
           onSelect={setPosterStyle}
         />
-        <PosterControls draft={draft} />
+        <PosterControls draft={draft} onRevealPhotos={() => scrollRef.current.scrollToEnd()} />
       </ScrollView>
     </Screen>
   );

@@ -1,8 +1,10 @@
+import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
 import {StyleSheet, View} from 'react-native';
 
-import {formatNameList} from '../../domain/format';
+import {hasFooterText} from '../../domain/posters';
 import {countGraphemes} from '../../domain/text';
 import {listTotalStats} from '../books/listTotalStats';
+import {formatPosterList} from './formatPosterList';
 import PosterText from './PosterText';
 
 // A longer note takes smaller type, so that 500 Latin characters fit whole.
@@ -13,8 +15,9 @@ const NOTE_SIZES = [
 ];
 
 /** The note, places and stats that `content` has. With `ruleColor`, a line is above the stats. */
-const PosterFooter = ({content: {note, placeNames, stats}, color, ruleColor, align = 'left'}) => {
-  if (note === null && placeNames.length === 0 && stats === null) {
+const PosterFooter = ({content, color, ruleColor, align = 'left'}) => {
+  const {note, placeNames, stats} = content;
+  if (!hasFooterText(content)) {
     return null;
   }
   const noteLength = countGraphemes(note ?? '');
@@ -26,11 +29,6 @@ const PosterFooter = ({content: {note, placeNames, stats}, color, ruleColor, ali
       {note !== null && (
         <PosterText variant={variant} numberOfLines={numberOfLines} {...textProps}>
           “{note}”
-        </PosterText>
-      )}
-      {placeNames.length > 0 && (
-        <PosterText variant="label" numberOfLines={2} {...textProps}>
-          {formatNameList(placeNames, 4)}
         </PosterText>
       )}
       {stats && ruleColor && <View style={[styles.rule, {backgroundColor: ruleColor}]} />}
@@ -49,6 +47,21 @@ const PosterFooter = ({content: {note, placeNames, stats}, color, ruleColor, ali
           ))}
         </View>
       )}
+      {placeNames.length > 0 && (
+        <View style={[styles.places, align === 'center' && styles.centered]}>
+          <MaterialDesignIcons
+            aria-hidden
+            allowFontScaling={false}
+            name="map-marker"
+            size={18}
+            color={color}
+            style={styles.pin}
+          />
+          <PosterText variant="label" numberOfLines={2} style={styles.placeNames} {...textProps}>
+            {formatPosterList(placeNames)}
+          </PosterText>
+        </View>
+      )}
     </View>
   );
 };
@@ -57,6 +70,9 @@ const styles = StyleSheet.create({
   footer: {gap: 8, marginTop: 18},
   rule: {height: 1, marginTop: 4},
   stats: {flexDirection: 'row', gap: 40},
+  places: {flexDirection: 'row', gap: 4, marginTop: 2},
+  pin: {marginTop: 1, marginLeft: -3},
+  placeNames: {flexShrink: 1},
   centered: {justifyContent: 'center'},
 });
 

@@ -14,10 +14,11 @@ const HeatMapMonth = ({monthKey, days}) => {
   const heatColors = useHeatColors();
   const weeks = getCalendarWeeks(monthKey);
   const dayCount = weeks.flat().filter(cell => cell && days[cell.dayKey]).length;
+  const monthName = formatMonth(monthKey, 'name');
   const content = (
     <>
-      <Text variant="small" color={dayCount > 0 ? 'text' : 'secondaryText'} maxScale={1.4}>
-        {formatMonth(monthKey, 'short')}
+      <Text variant="small" color={dayCount > 0 ? 'text' : 'secondaryText'} maxScale={1.15}>
+        {monthName}
       </Text>
       {weeks.map((week, weekIndex) => (
         <View key={weekIndex} style={styles.week}>
@@ -37,7 +38,7 @@ const HeatMapMonth = ({monthKey, days}) => {
 
   return dayCount > 0 ? (
     <Touchable
-      label={`${formatMonth(monthKey)}, ${formatCount(dayCount, 'day')} together`}
+      label={`${monthName}, ${formatCount(dayCount, 'day')} together`}
       onPress={() => navigation.navigate('Book', {monthKey})}
       style={styles.month}
     >

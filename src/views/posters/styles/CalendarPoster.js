@@ -1,6 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import {formatCount, formatMonth, formatNameList} from '../../../domain/format';
+import {formatCount, formatMonth} from '../../../domain/format';
+import Landscape from '../../books/Landscape';
+import {formatPosterList} from '../formatPosterList';
 import PosterFooter from '../PosterFooter';
 import PosterPage from '../PosterPage';
 import PosterPhoto from '../PosterPhoto';
@@ -14,16 +16,25 @@ const formatSubtitle = ({stats, names}) => {
   if (names.length === 0) {
     return dayCount && `${dayCount} together`;
   }
-  return `${dayCount ? `${dayCount} with` : 'With'} ${formatNameList(names)}`;
+  return `${dayCount ? `${dayCount} with` : 'With'} ${formatPosterList(names)}`;
 };
+
+const MIN_PHOTO_COUNT_FOR_DAYS = 3;
+
+/** A day holds one photo. The others, and a few that deserve more room, go below the calendar. */
+const listDayPhotos = photos =>
+  photos.length < MIN_PHOTO_COUNT_FOR_DAYS
+    ? []
+    : photos.filter(
+        photo => photo.dayKey && photo === photos.find(item => item.dayKey === photo.dayKey),
+      );
 
 const CalendarPoster = ({content}) => {
   const {monthKey, photos, stats} = content;
   const subtitle = formatSubtitle(content);
-  // A day holds one photo, and without stats a photo has no day. The others go below.
-  const stripPhotos = photos.filter(
-    photo => photo.dayKey === null || photo !== photos.find(item => item.dayKey === photo.dayKey),
-  );
+  const dayPhotos = listDayPhotos(photos);
+  const stripPhotos = photos.filter(photo => !dayPhotos.includes(photo));
+  const isBlank = photos.length === 0 && stats === null;
 
   return (
     <PosterPage color={COLORS.paper}>
@@ -40,11 +51,21 @@ const CalendarPoster = ({content}) => {
       <CalendarPosterGrid
         monthKey={monthKey}
         dayKeys={stats?.dayKeys ?? []}
-        photos={photos}
+        photos={dayPhotos}
         colors={COLORS}
       />
-      {stripPhotos.length > 0 && (
-        <View style={styles.strip}>
+      {(stripPhotos.length > 0 || isBlank) && (
+        <View
+          style={[
+            styles.strip,
+            dayPhotos.length === 0 && stripPhotos.length <= 3 && styles.tallStrip,
+          ]}
+        >
+          {isBlank && (
+            <View style={styles.picture}>
+              <Landscape monthKey={monthKey} />
+            </View>
+          )}
           {stripPhotos.map(({media}) => (
             <View key={media.id} style={styles.picture}>
               <PosterPhoto media={media} />
@@ -60,6 +81,7 @@ const CalendarPoster = ({content}) => {
 const styles = StyleSheet.create({
   heading: {marginTop: -6, marginBottom: 14},
   strip: {flex: 2, flexDirection: 'row', gap: 5, marginTop: 10},
+  tallStrip: {flex: 4},
   picture: {flex: 1, overflow: 'hidden', borderRadius: 12},
 });
 

@@ -4,7 +4,7 @@ import {getCalendarWeeks, WEEKDAY_INITIALS} from '../../../domain/calendar';
 import PosterPhoto from '../PosterPhoto';
 import PosterText from '../PosterText';
 
-/** A day in `dayKeys` is light, and shows the first of `photos` that has its `dayKey`. */
+/** A day in `dayKeys` is light, and shows the one of `photos` that has its `dayKey`. */
 const CalendarPosterGrid = ({monthKey, dayKeys, photos, colors}) => {
   const renderDay = ({day, dayKey}) => {
     const photo = photos.find(item => item.dayKey === dayKey);
@@ -53,7 +53,7 @@ const CalendarPosterGrid = ({monthKey, dayKeys, photos, colors}) => {
 };
 
 const styles = StyleSheet.create({
-  grid: {flex: 5, gap: 5},
+  grid: {flex: 5, gap: 5, minHeight: 170},
   row: {flexDirection: 'row', gap: 5},
   fill: {flex: 1},
   day: {flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 12},

@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import {formatMonth, formatNameList} from '../../../domain/format';
+import {formatMonth} from '../../../domain/format';
 import Landscape from '../../books/Landscape';
+import {formatPosterList} from '../formatPosterList';
 import PosterFooter from '../PosterFooter';
 import {getFrameStyle} from '../posterLayout';
 import PosterPage from '../PosterPage';
@@ -36,7 +37,7 @@ const ClassicPoster = ({content}) => {
     <PosterPage color={COLORS.paper}>
       {names.length > 0 && (
         <PosterText variant="overline" color={COLORS.accent} numberOfLines={2}>
-          With {formatNameList(names)}
+          With {formatPosterList(names)}
         </PosterText>
       )}
       <PosterText variant="title" color={COLORS.ink}>

@@ -1,39 +1,36 @@
 import {StyleSheet, View} from 'react-native';
 
-import {formatMonth, formatNameList} from '../../../domain/format';
+import {formatMonth} from '../../../domain/format';
+import {hasFooterText} from '../../../domain/posters';
 import Landscape from '../../books/Landscape';
-import Scrim from '../../components/Scrim';
+import {formatPosterList} from '../formatPosterList';
 import PosterFooter from '../PosterFooter';
 import PosterPage from '../PosterPage';
 import PosterPhoto from '../PosterPhoto';
 import PosterText from '../PosterText';
+import Shade from './Shade';
 
 const COLORS = {shade: '#140C1C', ink: '#FFFFFF'};
 
 const CoverPoster = ({content}) => {
-  const {monthKey, names, photos, note, placeNames, stats} = content;
+  const {monthKey, names, photos} = content;
   const [coverPhoto, ...otherPhotos] = photos;
-  const hasFooter = note !== null || placeNames.length > 0 || stats !== null;
-  const background = (
-    <>
-      {coverPhoto ? (
-        <PosterPhoto media={coverPhoto.media} />
-      ) : (
-        <Landscape monthKey={monthKey} isNight />
-      )}
-      <Scrim color={COLORS.shade} topOpacity={0.6} bottomOpacity={hasFooter ? 0.9 : 0.2} />
-    </>
+  const background = coverPhoto ? (
+    <PosterPhoto media={coverPhoto.media} />
+  ) : (
+    <Landscape monthKey={monthKey} isNight />
   );
 
   return (
     <PosterPage color={COLORS.shade} background={background}>
-      <View style={styles.heading}>
-        <PosterText variant="display" color={COLORS.ink} style={styles.shadow}>
+      <View>
+        {coverPhoto && <Shade edge="top" color={COLORS.shade} opacity={0.62} />}
+        <PosterText variant="display" color={COLORS.ink} style={styles.month}>
           {formatMonth(monthKey, 'name')}
         </PosterText>
-        <PosterText variant="overline" color={COLORS.ink} numberOfLines={3} style={styles.shadow}>
+        <PosterText variant="overline" color={COLORS.ink} numberOfLines={3}>
           {formatMonth(monthKey, 'year')}
-          {names.length > 0 && ` · With ${formatNameList(names)}`}
+          {names.length > 0 && ` · With ${formatPosterList(names)}`}
         </PosterText>
       </View>
       <View style={styles.thumbnails}>
@@ -45,15 +42,20 @@ const CoverPoster = ({content}) => {
           </View>
         ))}
       </View>
-      <PosterFooter content={content} color={COLORS.ink} />
+      <View>
+        {coverPhoto && hasFooterText(content) && (
+          <Shade edge="bottom" color={COLORS.shade} opacity={0.92} />
+        )}
+        <PosterFooter content={content} color={COLORS.ink} />
+      </View>
     </PosterPage>
   );
 };
 
 const styles = StyleSheet.create({
-  heading: {flex: 1, marginTop: -8},
-  shadow: {textShadowColor: 'rgba(20, 12, 28, 0.45)', textShadowRadius: 10},
-  thumbnails: {flexDirection: 'row', gap: 8},
+  month: {marginTop: -8},
+  // Stays above the footer's shade, which reaches up behind it.
+  thumbnails: {flex: 1, flexDirection: 'row', alignItems: 'flex-end', gap: 8, zIndex: 1},
   border: {width: 88, height: 88, padding: 2.5, borderRadius: 14, backgroundColor: COLORS.ink},
   picture: {flex: 1, overflow: 'hidden', borderRadius: 11.5},
 });

@@ -17,7 +17,7 @@ const InstantPrint = ({frame, caption, captionColor, children}) => {
       ]}
     >
       <View style={styles.picture}>{children}</View>
-      <View style={[styles.caption, {height: borderWidth * 3.2}]}>
+      <View style={[styles.caption, {height: borderWidth * (caption ? 3.2 : 2.2)}]}>
         {caption && (
           <PosterText
             variant={widthPercent > 60 ? 'lead' : 'small'}

@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import {formatMonth, formatNameList} from '../../../domain/format';
+import {formatMonth} from '../../../domain/format';
 import Landscape from '../../books/Landscape';
+import {formatPosterList} from '../formatPosterList';
 import PosterFooter from '../PosterFooter';
 import {getFrameStyle, POSTER_MARGIN, POSTER_WIDTH} from '../posterLayout';
 import PosterPage from '../PosterPage';
@@ -40,7 +41,7 @@ const MidnightPoster = ({content}) => {
     <PosterPage color={COLORS.sky} background={<StarField color={COLORS.gold} />}>
       {names.length > 0 && (
         <PosterText variant="overline" numberOfLines={2} {...textProps}>
-          With {formatNameList(names)}
+          With {formatPosterList(names)}
         </PosterText>
       )}
       <PosterText variant="title" {...textProps}>

@@ -1,14 +1,16 @@
 import {StyleSheet, View} from 'react-native';
 
-import {formatMonth, formatNameList} from '../../../domain/format';
+import {formatMonth} from '../../../domain/format';
 import Landscape from '../../books/Landscape';
+import {formatPosterList} from '../formatPosterList';
 import PosterFooter from '../PosterFooter';
 import PosterPage from '../PosterPage';
 import PosterPhoto from '../PosterPhoto';
 import PosterText from '../PosterText';
+import DotGrid from './DotGrid';
 import InstantPrint from './InstantPrint';
 
-const COLORS = {paper: '#EBB3A9', ink: '#4A2117'};
+const COLORS = {paper: '#EBB3A9', dot: '#E0A196', ink: '#4A2117'};
 
 // By photo count; see InstantPrint. A later print overlaps no earlier print's caption.
 // prettier-ignore
@@ -31,13 +33,13 @@ const ScrapbookPoster = ({content}) => {
   const {monthKey, names, photos} = content;
 
   return (
-    <PosterPage color={COLORS.paper}>
+    <PosterPage color={COLORS.paper} background={<DotGrid color={COLORS.dot} />}>
       <PosterText variant="title" color={COLORS.ink} style={styles.title}>
         Our {formatMonth(monthKey, 'name')}
       </PosterText>
       <PosterText variant="lead" color={COLORS.ink} numberOfLines={2}>
         {formatMonth(monthKey, 'year')}
-        {names.length > 0 && `, with ${formatNameList(names)}`}
+        {names.length > 0 && `, with ${formatPosterList(names)}`}
       </PosterText>
       <View style={styles.collage}>
         {FRAMES[photos.length || 2].map((frame, index) => (
