@@ -1,1 +1,4 @@
-export const nearbyRoutes = {};
+import DetectionStatusScreen from './detection/DetectionStatusScreen';
+import FindScreen from './find/FindScreen';
+
+export const nearbyRoutes = {Find: FindScreen, DetectionStatus: DetectionStatusScreen};

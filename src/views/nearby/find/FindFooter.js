@@ -1,0 +1,54 @@
+import {useNavigation} from '@react-navigation/native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {getRequestWaitMs, isRunning} from '../../../domain/finds';
+import {formatCountdown} from '../../../domain/format';
+import {SECOND_MS} from '../../../domain/time';
+import {selectCanExchangeMessages} from '../../../redux/detection/messageSelectors';
+import {requestFind, stopFind} from '../../../redux/finds/thunks';
+import Button from '../../components/Button';
+import Text from '../../components/Text';
+import {useNow} from '../../hooks/useNow';
+import FindCountdown from './FindCountdown';
+
+const FindFooter = ({find}) => {
+  const {connectionId} = find;
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const waitMs = getRequestWaitMs(find, useNow(SECOND_MS));
+  const canExchange = useSelector(state => selectCanExchangeMessages(state, connectionId));
+
+  if (isRunning(find)) {
+    return (
+      <>
+        <FindCountdown find={find} />
+        <Text variant="caption" color="secondaryText" align="center" maxScale={1.4}>
+          No location is shared.
+        </Text>
+        <Button
+          title={find.state === 'active' ? 'Stop' : 'Cancel request'}
+          variant="tonal"
+          onPress={() => dispatch(stopFind(connectionId))}
+        />
+      </>
+    );
+  }
+
+  // Done is last, so that a double tap on Stop cannot send a new request.
+  return (
+    <>
+      {canExchange && (
+        <Button
+          title={waitMs > 0 ? `Ask again in ${formatCountdown(waitMs)}` : 'Request Find'}
+          icon="radar"
+          variant="tonal"
+          isDisabled={waitMs > 0}
+          onPress={() => dispatch(requestFind(connectionId))}
+        />
+      )}
+      <Button title="Done" onPress={() => navigation.isFocused() && navigation.goBack()} />
+    </>
+  );
+};
+
+export default FindFooter;

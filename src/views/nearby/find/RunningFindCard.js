@@ -1,0 +1,27 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {formatCountdown} from '../../../domain/format';
+import {SECOND_MS} from '../../../domain/time';
+import ListCard from '../../components/ListCard';
+import ListRow from '../../components/ListRow';
+import {useNow} from '../../hooks/useNow';
+import {useConnectionName} from '../useConnectionName';
+
+const RunningFindCard = ({find: {connectionId, state, expiresAt}}) => {
+  const navigation = useNavigation();
+  const name = useConnectionName(connectionId);
+  const countdown = formatCountdown(expiresAt - useNow(SECOND_MS));
+
+  return (
+    <ListCard>
+      <ListRow
+        icon="radar"
+        title={`Finding ${name}`}
+        subtitle={state === 'active' ? `Ends in ${countdown}` : 'Waiting for an answer'}
+        onPress={() => navigation.navigate('Find', {connectionId})}
+      />
+    </ListCard>
+  );
+};
+
+export default RunningFindCard;

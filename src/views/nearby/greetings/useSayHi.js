@@ -1,0 +1,32 @@
+import {useDispatch, useSelector} from 'react-redux';
+
+import {SECOND_MS} from '../../../domain/time';
+import {
+  selectCanSayHi,
+  selectIsSendingHi,
+  selectSayHiWaitMs,
+} from '../../../redux/greetings/selectors';
+import {sayHi} from '../../../redux/greetings/thunks';
+import {useNow} from '../../hooks/useNow';
+import {useToast} from '../../hooks/useToast';
+import {useConnectionName} from '../useConnectionName';
+
+/** `sendHi` reports its result in a toast, so the user can leave the screen meanwhile. */
+export const useSayHi = connectionId => {
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const nowMs = useNow(SECOND_MS);
+  const name = useConnectionName(connectionId);
+
+  const sendHi = async () => {
+    const isDelivered = await dispatch(sayHi(connectionId));
+    showToast(isDelivered ? `You said hi to ${name}` : 'Not nearby anymore');
+  };
+
+  return {
+    sendHi,
+    canSayHi: useSelector(state => selectCanSayHi(state, connectionId, nowMs)),
+    isSending: useSelector(state => selectIsSendingHi(state, connectionId)),
+    waitMs: useSelector(state => selectSayHiWaitMs(state, connectionId, nowMs)),
+  };
+};
