@@ -1,6 +1,7 @@
 import {addReading, getCloseness} from '../../src/domain/closeness';
 
-const createSignal = readings => readings.reduce((signal, rssi) => addReading(signal, rssi, 0), null);
+const createSignal = readings =>
+  readings.reduce((signal, rssi) => addReading(signal, rssi, 0), null);
 
 test.each([
   [[-59], 'veryNear'],

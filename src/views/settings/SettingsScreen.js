@@ -3,6 +3,7 @@ import BadgesSettingsRow from '../badges/BadgesSettingsRow';
 import ListCard from '../components/ListCard';
 import Screen from '../components/Screen';
 import SectionLabel from '../components/SectionLabel';
+import DetectionStatusRow from '../nearby/detection/DetectionStatusRow';
 import DeleteAllDataRow from './DeleteAllDataRow';
 import DetectionRow from './DetectionRow';
 import NotificationsRow from './NotificationsRow';
@@ -15,6 +16,7 @@ const SettingsScreen = () => (
     <SectionLabel>Moments</SectionLabel>
     <ListCard>
       <DetectionRow />
+      <DetectionStatusRow />
       <NotificationsRow />
       <BadgesSettingsRow />
     </ListCard>
