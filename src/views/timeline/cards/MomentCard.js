@@ -46,7 +46,7 @@ const MomentCard = ({moments, variant = 'row', terms, placeNames = [], style}) =
               text={formatNameList(names)}
               terms={terms}
               variant="strong"
-              style={isTextCramped ? styles.crampedTitle : styles.title}
+              style={styles.title}
             />
             <Text variant="label">{formatDuration(span.durationMs)}</Text>
           </View>
@@ -86,8 +86,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  title: {flexGrow: 1, flexBasis: '45%'},
-  crampedTitle: {width: '100%'},
+  title: {flexGrow: 1, maxWidth: '100%'},
   tag: {alignSelf: 'flex-start'},
 });
 
