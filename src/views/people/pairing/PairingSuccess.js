@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useSelector} from 'react-redux';
 
@@ -15,6 +14,7 @@ import ProfileAvatar from '../../components/ProfileAvatar';
 import Text from '../../components/Text';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import StatePill from '../StatePill';
+import {useAnnouncement} from './useAnnouncement';
 
 const AVATAR_SIZE = 88;
 
@@ -34,9 +34,7 @@ const PairingSuccess = ({connection, isReconnect, onAddAnother}) => {
   const {displayName} = useSelector(selectProfile);
   const title = `You and ${getConnectionName(connection)} are ${isReconnect ? 'reconnected' : 'connected'}`;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <>

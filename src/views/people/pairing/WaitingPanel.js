@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {SPACING} from '../../../assets/dimensions';
@@ -13,8 +13,10 @@ import Spinner from '../../components/Spinner';
 import Text from '../../components/Text';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useNow} from '../../hooks/useNow';
+import {useServices} from '../../hooks/useServices';
 import {useToast} from '../../hooks/useToast';
 import {getWaitingText} from './getWaitingText';
+import {useAnnouncement} from './useAnnouncement';
 
 const SCAN_AGAIN_DELAY_MS = MINUTE_MS;
 
@@ -22,14 +24,19 @@ const WaitingPanel = ({connection, onScanAgain}) => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const showToast = useToast();
+  const {detector} = useServices();
   const isShortWindow = useIsShortWindow();
   const waitedMs = useNow(SECOND_MS) - connection.pairing.scannedAt;
+  const waitedMinuteCount = Math.floor(waitedMs / MINUTE_MS);
   const canScanAgain = waitedMs >= SCAN_AGAIN_DELAY_MS;
   const waitingText = getWaitingText(connection);
 
+  // Low-latency scanning lapses unless it is renewed.
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(waitingText);
-  }, [waitingText]);
+    detector.extendPairing();
+  }, [detector, waitedMinuteCount]);
+
+  useAnnouncement(waitingText);
 
   const cancel = () => {
     navigation.goBack();

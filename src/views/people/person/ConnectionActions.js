@@ -51,7 +51,7 @@ const ConnectionActions = ({connection}) => {
         )}
         <ListRow
           title="Reconnect"
-          subtitle="Scan each other again, as after a new phone"
+          subtitle="For a new phone or a fresh install"
           icon="qrcode-scan"
           onPress={() => navigation.navigate('AddConnection', {connectionId: connection.id})}
         />
