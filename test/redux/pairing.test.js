@@ -133,9 +133,13 @@ describe('removing', () => {
     expect(app.listMoments()).toMatchObject([{state: 'closed'}]);
   });
 
-  test('leaves no stored trace of the person without keepMoments', async () => {
+  // A restore needs the random connection id, so that it does not resume a removed person.
+  test('stores only the id of the person without keepMoments', async () => {
     await app.dispatch(removeConnection(connectionId, {keepMoments: false}));
-    expect([...app.fakes.keyValueStore.entries.values()].join()).not.toContain(connectionId);
+    const storedText = [...app.fakes.keyValueStore.entries.values()].join();
+    expect(storedText).not.toContain('Maya');
+    expect(storedText.split(connectionId)).toHaveLength(2);
+    expect(app.getState().backup.deletedConnectionIds).toEqual([connectionId]);
   });
 
   test('continues the kept history when the same peer is added again', async () => {
@@ -151,6 +155,12 @@ describe('reconnecting', () => {
   beforeEach(async () => {
     connectionId = await app.addConnection();
     await scanCode(createPeerCode({profileId}), {connectionId});
+  });
+
+  test('refuses another peer when scanning again', async () => {
+    await expect(scanCode(createPeerCode(), {connectionId})).rejects.toMatchObject({
+      code: 'DIFFERENT_PERSON',
+    });
   });
 
   test('detects both keys until the peer confirms', () => {
