@@ -5,7 +5,7 @@ import {getConnectionName} from '../../../domain/connections';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
-import ConfirmationBlockedBanner from './ConfirmationBlockedBanner';
+import DetectionBanner from '../../nearby/DetectionBanner';
 import MyCodeCard from './MyCodeCard';
 import PairingSuccess from './PairingSuccess';
 import ScanPanel from './ScanPanel';
@@ -29,7 +29,7 @@ const PairingFlow = ({initialConnectionId, onRestart}) => {
     >
       {(phase === 'scanning' || phase === 'waiting') && (
         <>
-          <ConfirmationBlockedBanner />
+          <DetectionBanner title="Connecting can’t finish yet" isBlockingOnly />
           <MyCodeCard code={myCode} isWaiting={phase === 'waiting'} />
         </>
       )}

@@ -5,6 +5,7 @@ import {connectionChanged} from '../../../redux/connections/slice';
 import ListCard from '../../components/ListCard';
 import SectionLabel from '../../components/SectionLabel';
 import SwitchRow from '../../components/SwitchRow';
+import FindAllowedRow from '../../nearby/FindAllowedRow';
 
 const PersonPreferences = ({connection}) => {
   const dispatch = useDispatch();
@@ -13,7 +14,7 @@ const PersonPreferences = ({connection}) => {
 
   return (
     <>
-      <SectionLabel>Only on your phone</SectionLabel>
+      <SectionLabel>Preferences</SectionLabel>
       <ListCard>
         {isConnected(connection) && (
           <SwitchRow
@@ -31,6 +32,7 @@ const PersonPreferences = ({connection}) => {
           value={connection.isHidden}
           onValueChange={isHidden => saveChanges({isHidden})}
         />
+        {isConnected(connection) && <FindAllowedRow connectionId={connection.id} />}
       </ListCard>
     </>
   );

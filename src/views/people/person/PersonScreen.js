@@ -7,6 +7,8 @@ import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import {openTab} from '../../navigation/tabs';
+import NearbyActions from '../../nearby/NearbyActions';
+import RecentGreetings from '../../nearby/RecentGreetings';
 import ConnectionActions from './ConnectionActions';
 import ConnectionNotice from './ConnectionNotice';
 import PersonHeader from './PersonHeader';
@@ -45,8 +47,10 @@ const PersonScreen = ({navigation, route}) => {
       }
     >
       <ConnectionNotice connection={connection} />
+      <NearbyActions connectionId={connectionId} />
       <PersonStory connection={connection} />
       <BadgeSummaryCard connectionId={connectionId} />
+      <RecentGreetings connectionId={connectionId} />
       <PersonPreferences connection={connection} />
       <ConnectionActions connection={connection} />
     </Screen>
