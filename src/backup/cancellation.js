@@ -16,3 +16,14 @@ export const watchDeadline = ({clock, signal, delayMs}, listener) => {
     signal.removeEventListener('abort', listener);
   };
 };
+
+/** Resolves after `delayMs`. Rejects with CANCELED as soon as `signal` aborts. */
+export const waitForDelay = async ({clock, signal}, delayMs) => {
+  throwIfCanceled(signal);
+  let stopWatching;
+  await new Promise(resolve => {
+    stopWatching = watchDeadline({clock, signal, delayMs}, resolve);
+  });
+  stopWatching();
+  throwIfCanceled(signal);
+};

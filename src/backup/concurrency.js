@@ -1,3 +1,8 @@
+import {waitForDelay} from './cancellation';
+
+const TRANSFER_CONCURRENCY = 3;
+const TIME_SLICE_MS = 30;
+
 /**
  * Calls `task` for each of `items`, at most `concurrency` at a time. After a rejection it starts no
  * further task, and rethrows once the running tasks have settled, so that none outlives the call.
@@ -22,8 +27,6 @@ export const runConcurrently = async (items, concurrency, task) => {
   }
 };
 
-const TRANSFER_CONCURRENCY = 3;
-
 /** Concurrent transfers share a slow link, so after a TIMEOUT the rest run once more, serially. */
 export const runTransfers = async (items, transfer) => {
   const remainingItems = new Set(items);
@@ -41,4 +44,18 @@ export const runTransfers = async (items, transfer) => {
     }
     await transferRemainingItems(1);
   }
+};
+
+/** Array.map that yields the thread after each TIME_SLICE_MS, so that the screen still responds. */
+export const mapInTimeSlices = async (context, items, transform) => {
+  const results = [];
+  let sliceStartMs = context.clock.now();
+  for (const item of items) {
+    results.push(transform(item));
+    if (context.clock.now() - sliceStartMs >= TIME_SLICE_MS) {
+      await waitForDelay(context, 0);
+      sliceStartMs = context.clock.now();
+    }
+  }
+  return results;
 };

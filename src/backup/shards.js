@@ -7,18 +7,20 @@ import {monthKeySchema, parseJson, validate} from './validation';
 const mainShardSchema = z.object({slices: z.looseObject({}), secrets: z.unknown()});
 const monthShardSchema = z.object({monthKey: monthKeySchema, moments: z.unknown()});
 
-/** Returns `{id, byteCount, bytes}` for the main shard, then for each month in ascending order. */
-export const encodeShards = (crypto, {state: {moments, ...slices}, secrets}) => {
-  const months = Object.keys(moments)
+/** Returns the value of the main shard, then that of each month in ascending order. */
+export const splitIntoShards = ({state: {moments, ...slices}, secrets}) => [
+  {slices, secrets},
+  ...Object.keys(moments)
     .sort()
-    .map(monthKey => ({monthKey, moments: moments[monthKey]}));
-  return [{slices, secrets}, ...months].map(value => {
-    const bytes = Buffer.from(JSON.stringify(value));
-    return {id: toHex(crypto.sha256(bytes)), byteCount: bytes.length, bytes};
-  });
+    .map(monthKey => ({monthKey, moments: moments[monthKey]})),
+];
+
+export const encodeShard = (crypto, value) => {
+  const bytes = Buffer.from(JSON.stringify(value));
+  return {id: toHex(crypto.sha256(bytes)), byteCount: bytes.length, bytes};
 };
 
-/** The inverse of `encodeShards`, from the bytes of each shard. */
+/** Returns `{state, secrets}` from the bytes of each shard, in the order of `splitIntoShards`. */
 export const decodeShards = ([mainShard, ...monthShards]) => {
   const {slices, secrets} = validate(mainShardSchema, parseJson(mainShard));
   const months = monthShards.map(bytes => validate(monthShardSchema, parseJson(bytes)));

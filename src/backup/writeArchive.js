@@ -1,8 +1,9 @@
 import {FORMAT_VERSION} from '../storage/migrations';
 import {throwIfCanceled} from './cancellation';
 import {encryptChunk, listChunks} from './chunks';
+import {mapInTimeSlices} from './concurrency';
 import {listMediaFiles, omitMedia} from './media';
-import {encodeShards} from './shards';
+import {encodeShard, splitIntoShards} from './shards';
 
 /** Resolves to null if the media file of `chunk` is absent or shorter than its row says. */
 const readChunk = async ({fileStore, getMediaPath}, {content, offset, byteCount}) => {
@@ -21,12 +22,16 @@ const readChunk = async ({fileStore, getMediaPath}, {content, offset, byteCount}
   }
 };
 
-const createArchive = (context, missingMediaIds) => {
+const createArchive = async (context, missingMediaIds) => {
   const {crypto, clock, cipher, writerId, signal} = context;
   const snapshot = context.takeSnapshot();
   const state = omitMedia(snapshot.state, missingMediaIds);
-  const shards = encodeShards(crypto, {state, secrets: snapshot.secrets});
+  const shardValues = splitIntoShards({state, secrets: snapshot.secrets});
+  const shards = await mapInTimeSlices(context, shardValues, value => encodeShard(crypto, value));
   const mediaFiles = listMediaFiles(state);
+  const chunkLists = await mapInTimeSlices(context, [...shards, ...mediaFiles], content =>
+    listChunks(cipher, content),
+  );
 
   return {
     commit: {
@@ -38,7 +43,7 @@ const createArchive = (context, missingMediaIds) => {
       mediaCount: mediaFiles.length,
       shards: shards.map(({id, byteCount}) => ({id, byteCount})),
     },
-    chunks: [...shards, ...mediaFiles].flatMap(content => listChunks(cipher, content)),
+    chunks: chunkLists.flat(),
     createObject: async chunk => {
       throwIfCanceled(signal);
       const plaintext = await readChunk(context, chunk);
@@ -61,7 +66,7 @@ const createArchive = (context, missingMediaIds) => {
 export const writeArchive = async (context, writeChunks, missingMediaIds = new Set()) => {
   const missingMediaCount = missingMediaIds.size;
   throwIfCanceled(context.signal);
-  const archive = createArchive(context, missingMediaIds);
+  const archive = await createArchive(context, missingMediaIds);
   await writeChunks(archive);
   throwIfCanceled(context.signal);
   return missingMediaIds.size === missingMediaCount

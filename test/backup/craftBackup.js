@@ -1,6 +1,6 @@
 import {encryptChunk, listChunks} from '../../src/backup/chunks';
 import {encryptCommit} from '../../src/backup/commit';
-import {encodeShards} from '../../src/backup/shards';
+import {encodeShard, splitIntoShards} from '../../src/backup/shards';
 import {createSnapshot} from '../../src/backup/snapshot';
 import {loadCipher} from '../../src/redux/backup/backupKey';
 
@@ -19,7 +19,7 @@ export const craftBackupFile = (app, {changeContent, changeCommit}) => {
   const cipher = loadCipher(services, app.getState().backup.key);
   const content = JSON.parse(JSON.stringify(createSnapshot(app.getState(), services.storage)));
   changeContent?.(content);
-  const shards = encodeShards(services.crypto, content);
+  const shards = splitIntoShards(content).map(value => encodeShard(services.crypto, value));
   const commit = {
     id: 'commit',
     writerId: 'writer',

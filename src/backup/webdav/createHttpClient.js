@@ -1,7 +1,7 @@
 import {Buffer} from 'buffer';
 import {CodedError} from '../../domain/CodedError';
 import {SECOND_MS} from '../../domain/time';
-import {throwIfCanceled, watchDeadline} from '../cancellation';
+import {throwIfCanceled, waitForDelay, watchDeadline} from '../cancellation';
 import {decodeSegment} from './address';
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
@@ -72,14 +72,6 @@ export const createHttpClient = ({fetch, clock, url, username, password, signal}
     }
   };
 
-  const waitForDelay = delayMs =>
-    new Promise(resolve => {
-      const stopWatching = watchDeadline({clock, signal, delayMs}, () => {
-        stopWatching();
-        resolve();
-      });
-    });
-
   const sendRequest = async (request, retryIndex = 0) => {
     const response = await fetchResponse(request);
     throwIfRedirected(response, request.path);
@@ -95,8 +87,7 @@ export const createHttpClient = ({fetch, clock, url, username, password, signal}
     if (retryIndex === MAX_RETRY_COUNT || delayMs > MAX_RETRY_DELAY_MS) {
       throw new CodedError('DRIVE_BUSY', message, {status});
     }
-    throwIfCanceled(signal);
-    await waitForDelay(delayMs);
+    await waitForDelay({clock, signal}, delayMs);
     return sendRequest(request, retryIndex + 1);
   };
 

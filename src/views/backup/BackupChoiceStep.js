@@ -9,10 +9,10 @@ import ChoiceRow from '../components/ChoiceRow';
 import ConfirmDialog from '../components/ConfirmDialog';
 import ListCard from '../components/ListCard';
 import Screen from '../components/Screen';
-import SectionLabel from '../components/SectionLabel';
 import Text from '../components/Text';
 import {useTimeFormat} from '../hooks/useTimeFormat';
 import FailureBanner from './FailureBanner';
+import StepIntroduction from './StepIntroduction';
 import TransferProgress from './TransferProgress';
 import {useBackupTask} from './useBackupTask';
 import {useConfirmation} from './useConfirmation';
@@ -46,7 +46,11 @@ const BackupChoiceStep = ({backups}) => {
   return (
     <Screen title="Restore" footer={footer}>
       <FailureBanner failure={failure} />
-      <SectionLabel>{backups.length > 1 ? 'Choose a backup' : 'Your backup'}</SectionLabel>
+      <StepIntroduction
+        icon="lock-open-variant-outline"
+        title={backups.length > 1 ? 'Choose a backup' : 'Ready to restore'}
+        message="Afterwards you choose with whom automatic moments resume."
+      />
       <ListCard role="radiogroup" aria-label="Backups">
         {backups.map(backup => {
           const {id, createdAt, momentCount, mediaCount} = backup.commit;
@@ -62,9 +66,8 @@ const BackupChoiceStep = ({backups}) => {
           );
         })}
       </ListCard>
-      <Text variant="caption" color="secondaryText">
-        Afterwards you choose with whom automatic moments resume. New backups will use this backup’s
-        passphrase.
+      <Text variant="caption" color="secondaryText" align="center">
+        New backups will use this backup’s passphrase.
       </Text>
       {replacement && (
         <ConfirmDialog

@@ -24,7 +24,7 @@ const BackupScreen = ({navigation}) => {
         <ListRow
           icon="key-outline"
           title={hasPassphrase ? 'Change passphrase' : 'Set a passphrase'}
-          subtitle="It locks your backups, and can’t be recovered"
+          subtitle="It can’t be recovered"
           isDisabled={isBusy}
           onPress={() => navigation.navigate('BackupPassphrase')}
         />

@@ -4,7 +4,7 @@ import {SPACING} from '../../assets/dimensions';
 import ListCard from '../components/ListCard';
 import ListRow from '../components/ListRow';
 
-/** A place that holds backups. `children` are its buttons and notices; `rows` follow them. */
+/** One backup destination. `children` are its buttons and notices; `rows` follow them. */
 const DestinationCard = ({icon, title, subtitle, rows, children}) => (
   <ListCard>
     <View>

@@ -24,7 +24,7 @@ const DriveBackupCard = () => {
       <DestinationCard
         icon="cloud-lock-outline"
         title="Nextcloud or another WebDAV drive"
-        subtitle="Uploads only what’s new, and can run every day."
+        subtitle="Sends only what’s new, daily if you like"
       >
         <Button title="Connect a drive" onPress={openConnectScreen} />
       </DestinationCard>

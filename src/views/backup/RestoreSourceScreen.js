@@ -5,10 +5,9 @@ import {pickBackupFile} from '../../redux/backup/restoreThunks';
 import {selectDrive} from '../../redux/backup/selectors';
 import Button from '../components/Button';
 import Screen from '../components/Screen';
-import SectionLabel from '../components/SectionLabel';
-import Text from '../components/Text';
 import DestinationCard from './DestinationCard';
 import FailureBanner from './FailureBanner';
+import StepIntroduction from './StepIntroduction';
 import {useBackupTask} from './useBackupTask';
 
 const RestoreSourceScreen = ({navigation}) => {
@@ -25,10 +24,11 @@ const RestoreSourceScreen = ({navigation}) => {
 
   return (
     <Screen title="Restore">
-      <Text color="secondaryText">
-        Bring back your moments, photos and people. You’ll need the backup’s passphrase.
-      </Text>
-      <SectionLabel>Where is your backup?</SectionLabel>
+      <StepIntroduction
+        icon="backup-restore"
+        title="Where is your backup?"
+        message="It brings back your moments, photos and people. You’ll need its passphrase."
+      />
       <DestinationCard
         icon="file-lock-outline"
         title="iCloud Drive, Google Drive or Files"

@@ -3,9 +3,9 @@ import {useNavigation} from '@react-navigation/native';
 import {findBackups} from '../../redux/backup/restoreThunks';
 import Button from '../components/Button';
 import Screen from '../components/Screen';
-import Text from '../components/Text';
 import FailureBanner from './FailureBanner';
 import SecretField from './SecretField';
+import StepIntroduction from './StepIntroduction';
 import {useBackupTask} from './useBackupTask';
 import {useFormFields} from './useFormFields';
 
@@ -27,9 +27,11 @@ const UnlockStep = ({filePath, onUnlock}) => {
       footer={<Button title="Continue" isBusy={task.isRunning} onPress={submit} />}
     >
       <FailureBanner failure={task.failure} onReconnect={reconnect} />
-      <Text color="secondaryText">
-        Enter the passphrase that you chose for this backup. Nothing on this phone changes yet.
-      </Text>
+      <StepIntroduction
+        icon="lock-outline"
+        title="Enter its passphrase"
+        message="It’s the one you chose for your backups. Nothing on this phone changes yet."
+      />
       <SecretField
         label="Passphrase"
         autoComplete="current-password"

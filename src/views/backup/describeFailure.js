@@ -40,7 +40,7 @@ const DESCRIPTIONS = {
   NOT_A_DRIVE: () => ({
     title: 'No drive at that address',
     message:
-      'Look for the WebDAV address in your drive’s settings. For Nextcloud and ownCloud it looks like cloud.example.com/remote.php/dav/files/your-user-name.',
+      'Look for the WebDAV address in your drive’s settings. For Nextcloud and ownCloud it’s the server’s address followed by /remote.php/dav/files/ and your user name.',
     needsReconnection: true,
   }),
   TIMEOUT: () => ({
@@ -56,7 +56,7 @@ const DESCRIPTIONS = {
   DRIVE_ERROR: () => ({title: 'Your drive had a problem', message: 'Try again in a few minutes.'}),
   DISK_FULL: ({missingByteCount}) => ({
     title: 'Your phone is full',
-    message: `Free up ${missingByteCount ? `about ${formatByteCount(missingByteCount)}` : 'some space'}, then try again. Nothing was changed.`,
+    message: `Free up ${missingByteCount > 1e6 ? formatByteCount(missingByteCount) : 'some space'}, then try again. Nothing was changed.`,
   }),
   NO_BACKUP: () => ({
     title: 'No backup found',
