@@ -54,6 +54,15 @@ describe('the daily backup', () => {
     expect(selectLastBackup(app.getState()).createdAt).toBe(TEST_START_TIME_MS + 21 * HOUR_MS);
   });
 
+  test('does not repeat a login that the drive refused', async () => {
+    const {app, drive} = await createDailyApp();
+    drive.login.password = 'revoked';
+    await reopenApp(app);
+    drive.requests.length = 0;
+    await reopenApp(app);
+    expect(drive.requests).toEqual([]);
+  });
+
   test('keeps its failure for the Backup screen, and tries again at the next opening', async () => {
     const {app, drive} = await createDailyApp();
     drive.isOffline = true;

@@ -8,7 +8,7 @@ import {selectIsLoaded} from '../session/selectors';
 import {backupFailed} from './activitySlice';
 import {loadCipher} from './backupKey';
 import {runOperation} from './runOperation';
-import {selectBackup, selectOperation} from './selectors';
+import {selectBackup, selectFailure, selectOperation} from './selectors';
 import {backupCompleted} from './slice';
 
 const createWriteContext = (context, getState) => {
@@ -84,7 +84,9 @@ export const backUpIfDue =
       selectIsLoaded(state) &&
       selectIsOnboarded(state) &&
       state.session.appState === 'active' &&
-      selectOperation(state) === null;
+      selectOperation(state) === null &&
+      // Servers lock an account after repeated attempts with a wrong password.
+      selectFailure(state, 'drive')?.code !== 'UNAUTHORIZED';
     if (!isReady || !isDailyEnabled || !drive || !key) {
       return;
     }

@@ -14,7 +14,7 @@ export const INITIAL_BACKUP = {
   resumeChoice: null,
 };
 
-export const createDriveLink = ({url, username, secretName}) => ({
+const createDriveLink = ({url, username, secretName}) => ({
   url,
   username,
   secretName,
