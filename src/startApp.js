@@ -2,6 +2,7 @@ import {SECOND_MS} from './domain/time';
 import {createStore} from './redux/createStore';
 import {connectDetector} from './redux/detection/connectDetector';
 import {appStateChanged, notificationActionReceived} from './redux/lifecycleActions';
+import {trackSystemDialogs} from './redux/lock/trackSystemDialogs';
 import {evaluateDeadlines, loadStoredState} from './redux/session/thunks';
 import {createStorage} from './storage/createStorage';
 
@@ -30,6 +31,7 @@ const watchAppState = (store, {appState, storage}) => {
 export const startApp = phoneServices => {
   const services = {...phoneServices, storage: createStorage(phoneServices)};
   const store = createStore(services);
+  Object.assign(services, trackSystemDialogs(phoneServices, store.dispatch));
   services.detector = connectDetector(store, services);
 
   watchAppState(store, services);

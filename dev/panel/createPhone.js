@@ -12,6 +12,12 @@ export const PERMISSION_NAMES = [
   'gallery',
 ];
 
+// Android's pickers and share sheet are other apps, whereas iOS presents them inside the app.
+const DIALOG_APP_STATES = {
+  android: {authenticate: 'active', other: 'background'},
+  ios: {authenticate: 'inactive', settings: 'background', other: 'active'},
+};
+
 const SAVED_DEFAULTS = {
   isBluetoothEnabled: true,
   isAirplaneMode: false,
@@ -45,12 +51,12 @@ export const createPhone = ({id, os, medium}) => {
   });
   let launch = Promise.withResolvers();
 
-  // Android's pickers, share sheet and settings are other apps. The biometric prompt is not.
   const getAppState = () => {
     const {appMode, dialog} = store.getState();
-    return appMode === 'open' && (!dialog || dialog.kind === 'authenticate')
-      ? 'active'
-      : 'background';
+    if (appMode !== 'open') {
+      return 'background';
+    }
+    return dialog ? (DIALOG_APP_STATES[os][dialog.kind] ?? DIALOG_APP_STATES[os].other) : 'active';
   };
 
   const setState = changes => {

@@ -38,8 +38,11 @@ export const formatNameList = (names, maxCount = 3) =>
       : names,
   );
 
-/** "0.4 MB", "312 MB", "2.1 GB" */
+/** "12 KB", "0.4 MB", "312 MB", "2.1 GB" */
 export const formatByteCount = byteCount => {
+  if (byteCount < 1e5) {
+    return `${Math.ceil(byteCount / 1e3)} KB`;
+  }
   const [value, unit] = byteCount < 1e9 ? [byteCount / 1e6, 'MB'] : [byteCount / 1e9, 'GB'];
   return `${value < 10 ? Number(value.toFixed(1)) : formatNumber(Math.round(value))} ${unit}`;
 };

@@ -8,7 +8,11 @@ export const sessionSlice = createSlice({
     loadStatus: 'loading',
     hasWriteFailed: false,
     appState: 'background',
-    isLocked: false,
+    // The app lock's state. It is kept with the lock off too; see redux/lock.
+    isAuthenticated: false,
+    isUnlockPromptDue: true,
+    systemDialogCount: 0,
+    gracePeriodStartAt: null,
     pendingRoute: null,
     viewedMomentId: null,
     toast: null,
@@ -22,6 +26,28 @@ export const sessionSlice = createSlice({
     },
     writeFailureChanged: (session, {payload: hasWriteFailed}) => {
       session.hasWriteFailed = hasWriteFailed;
+    },
+    authenticationStarted: session => {
+      session.isUnlockPromptDue = false;
+    },
+    authenticationSucceeded: (session, {payload: nowMs}) => {
+      session.isAuthenticated = true;
+      // Android reports the result of its passcode screen before the app is active again.
+      session.gracePeriodStartAt = session.appState === 'background' ? nowMs : null;
+    },
+    authenticationExpired: session => {
+      session.isAuthenticated = false;
+      session.isUnlockPromptDue = true;
+      session.gracePeriodStartAt = null;
+    },
+    gracePeriodChanged: (session, {payload: startAt}) => {
+      session.gracePeriodStartAt = startAt;
+    },
+    systemDialogOpened: session => {
+      session.systemDialogCount += 1;
+    },
+    systemDialogClosed: session => {
+      session.systemDialogCount -= 1;
     },
     routeRequested: (session, {payload: route}) => {
       session.pendingRoute = route;
@@ -55,6 +81,12 @@ export const {
   loadStarted,
   loadFailed,
   writeFailureChanged,
+  authenticationStarted,
+  authenticationSucceeded,
+  authenticationExpired,
+  gracePeriodChanged,
+  systemDialogOpened,
+  systemDialogClosed,
   routeRequested,
   pendingRouteOpened,
   viewedMomentChanged,

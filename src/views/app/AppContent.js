@@ -1,6 +1,6 @@
 import {useSelector} from 'react-redux';
 
-import RootNavigator from '../navigation/RootNavigator';
+import LockGate from '../lock/LockGate';
 import LoadingScreen from './LoadingScreen';
 import NewerVersionScreen from './NewerVersionScreen';
 import RecoveryScreen from './RecoveryScreen';
@@ -9,7 +9,7 @@ const COMPONENTS_BY_LOAD_STATUS = {
   loading: LoadingScreen,
   failed: RecoveryScreen,
   newerVersion: NewerVersionScreen,
-  ready: RootNavigator,
+  ready: LockGate,
 };
 
 const AppContent = () => {

@@ -5,6 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {RADII, SPACING} from '../../assets/dimensions';
 import {toastDismissed} from '../../redux/session/slice';
+import {useIsLocked} from '../hooks/useIsLocked';
 import {useServices} from '../hooks/useServices';
 import {createStylesHook} from '../theme/createStylesHook';
 import Text from './Text';
@@ -21,7 +22,9 @@ const Toast = () => {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const {clock} = useServices();
-  const toast = useSelector(state => state.session.toast);
+  const isLocked = useIsLocked();
+  // A toast can name a person, and a screen reader announces it even when it is hidden.
+  const toast = useSelector(state => (isLocked ? null : state.session.toast));
 
   useEffect(() => {
     if (toast) {

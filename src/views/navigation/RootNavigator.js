@@ -4,8 +4,8 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {selectIsLocked} from '../../redux/lock/selectors';
 import Toast from '../components/Toast';
-import {useIsLocked} from '../hooks/useIsLocked';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import AppOverlays from './AppOverlays';
 import {selectRoutes} from './routes';
@@ -20,7 +20,7 @@ const getRouteId = ({params}) => JSON.stringify(params);
 const RootNavigator = () => {
   const navigationRef = useNavigationContainerRef();
   const theme = useNavigationTheme();
-  const isLocked = useIsLocked();
+  const isLocked = useSelector(selectIsLocked);
   const isMotionReduced = useReducedMotion();
   const routes = useSelector(selectRoutes);
   const [isReady, setIsReady] = useState(false);

@@ -1,1 +1,9 @@
-export const privacyRoutes = {};
+import AppearanceScreen from '../appearance/AppearanceScreen';
+import ExportScreen from '../export/ExportScreen';
+import PrivacyScreen from './PrivacyScreen';
+
+export const privacyRoutes = {
+  Appearance: AppearanceScreen,
+  Export: ExportScreen,
+  Privacy: PrivacyScreen,
+};

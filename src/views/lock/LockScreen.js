@@ -1,0 +1,68 @@
+import {useCallback, useEffect, useState} from 'react';
+import {BackHandler, Keyboard, Platform} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {selectShouldPromptForUnlock} from '../../redux/lock/selectors';
+import {unlockApp} from '../../redux/lock/thunks';
+import BrandMessage from '../components/BrandMessage';
+import Button from '../components/Button';
+import {useServices} from '../hooks/useServices';
+
+const exitApp = () => {
+  BackHandler.exitApp();
+  return true;
+};
+
+const LockScreen = () => {
+  const dispatch = useDispatch();
+  const {reportError} = useServices();
+  const shouldPrompt = useSelector(selectShouldPromptForUnlock);
+  const [status, setStatus] = useState('idle');
+
+  const requestUnlock = useCallback(async () => {
+    setStatus('pending');
+    try {
+      await dispatch(unlockApp());
+      setStatus('idle');
+    } catch (error) {
+      reportError(error);
+      setStatus('failed');
+    }
+  }, [dispatch, reportError]);
+
+  useEffect(() => {
+    if (shouldPrompt) {
+      requestUnlock();
+    }
+  }, [shouldPrompt, requestUnlock]);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (Platform.OS === 'android') {
+      // Otherwise the back button would close the hidden screens and discard their drafts.
+      const subscription = BackHandler.addEventListener('hardwareBackPress', exitApp);
+      return () => subscription.remove();
+    }
+  }, []);
+
+  return (
+    <BrandMessage
+      title="Nearkeep is locked"
+      message={
+        status === 'failed'
+          ? 'Your phone couldn’t check that it’s you. Try again, or lock and unlock your phone first.'
+          : 'Your moments are for your eyes only. Unlock the way you unlock your phone.'
+      }
+    >
+      <Button
+        title="Unlock"
+        icon="fingerprint"
+        variant="inverse"
+        isBusy={status === 'pending'}
+        onPress={requestUnlock}
+      />
+    </BrandMessage>
+  );
+};
+
+export default LockScreen;

@@ -1,0 +1,122 @@
+import {MINUTE_MS} from '../../src/domain/time';
+import {openPreview} from './harness/openPreview';
+
+const LOCK_SCREEN_TREE =
+  /^- heading "Nearkeep is locked".*\n- text: Your moments.*\n- button "Unlock".*$/;
+
+const openProtectedApp = async (options = {data: 'paired'}) => {
+  const preview = await openPreview(options);
+  const phone = preview.phoneA;
+  await phone.openTab('Settings');
+  await phone.getByRole('switch', 'App lock').click();
+  await phone.answerSystemDialog('Use fingerprint');
+  await phone.getByRole('switch', {name: 'App lock', checked: true}).waitFor();
+  return {...preview, phone};
+};
+
+const leaveAndReturn = async phone => {
+  await phone.moveAppToBackground();
+  await phone.openApp();
+};
+
+const expectOnlyLockScreen = async phone => {
+  await phone.answerSystemDialog('Cancel');
+  await phone.getByRole('progressbar').waitFor({state: 'detached'});
+  expect(await phone.frame.locator('body').ariaSnapshot()).toMatch(LOCK_SCREEN_TREE);
+  expect(await phone.frame.locator('body').innerText()).not.toMatch(/Maya|Sam|Timeline/);
+};
+
+const unlock = async phone => {
+  await phone.pressButton('Unlock');
+  await phone.answerSystemDialog('Use fingerprint');
+};
+
+test('a locked app shows nothing, and returns to an unsaved name in a dialog', async () => {
+  const {phone} = await openProtectedApp();
+  await phone.getByRole('button', /The name your people see/).click();
+  await phone.getByRole('textbox').fill('Samantha');
+  await leaveAndReturn(phone);
+  await expectOnlyLockScreen(phone);
+
+  await unlock(phone);
+  expect(await phone.getByRole('textbox').inputValue()).toBe('Samantha');
+});
+
+test('Timeline keeps its scroll position through the lock', async () => {
+  const {phone} = await openProtectedApp({data: 'sample'});
+  await phone.openTab('Timeline');
+  const card = phone.getByRole('button', /Maya.*min/).nth(2);
+  await card.evaluate(element => element.scrollIntoView({block: 'start'}));
+  const cardText = await card.innerText();
+  const getCardTop = async () =>
+    (
+      await phone
+        .getByRole('button')
+        .filter({hasText: new RegExp(cardText.match(/\d+:\d+ .*/)[0])})
+        .first()
+        .boundingBox()
+    ).y;
+  const expectedTop = await getCardTop();
+
+  await leaveAndReturn(phone);
+  await expectOnlyLockScreen(phone);
+  await unlock(phone);
+  expect(await getCardTop()).toBe(expectedTop);
+});
+
+test('no content enters the document during a cold start', async () => {
+  const {phone, page} = await openProtectedApp();
+  await page.addInitScript(() => {
+    window.renderedTexts = [];
+    new MutationObserver(() => window.renderedTexts.push(document.body?.textContent)).observe(
+      document,
+      {subtree: true, childList: true},
+    );
+  });
+  await phone.killProcess();
+  await phone.openApp();
+  await expectOnlyLockScreen(phone);
+
+  const renderedText = await phone.getFrame().evaluate(() => window.renderedTexts.join());
+  expect(renderedText).toContain('Nearkeep is locked');
+  expect(renderedText).not.toMatch(/Maya|Sam|Timeline/);
+});
+
+test('a moment is recorded while locked, and its nameless notification opens after unlocking', async () => {
+  const {phone, setDistance, advanceTime} = await openProtectedApp();
+  await phone.moveAppToBackground();
+  await setDistance('near');
+  await advanceTime(5 * MINUTE_MS);
+  expect(JSON.stringify(await phone.listNotifications())).not.toContain('Maya');
+
+  await phone.pressNotification('A new moment');
+  await expectOnlyLockScreen(phone);
+  await unlock(phone);
+  await phone.getByLabel('Note', {exact: true}).waitFor();
+});
+
+test('a picker locks the app only after a long absence', async () => {
+  const {phone, advanceTime} = await openProtectedApp();
+  await phone.pressButton('Export');
+  await phone.pressButton('Export without encryption');
+  await phone.pressButton('Save ZIP file');
+  await phone.answerSystemDialog('Cancel');
+
+  await phone.pressButton('Save ZIP file');
+  await phone.systemDialog.waitFor();
+  await advanceTime(3 * MINUTE_MS);
+  await phone.answerSystemDialog('Save');
+  await expectOnlyLockScreen(phone);
+  await unlock(phone);
+  await phone.getByText('Export saved').waitFor();
+});
+
+test('removing the passcode lets the owner in', async () => {
+  const {phone} = await openProtectedApp();
+  await phone.moveAppToBackground();
+  await phone.updateSettings({hasPasscode: false});
+  await phone.openApp();
+  await phone.getByText(/App lock is paused/).waitFor();
+  await phone.getByRole('switch', 'App lock').click();
+  await phone.getByRole('switch', {name: 'App lock', checked: false}).waitFor();
+});
