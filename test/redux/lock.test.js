@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '../../src/domain/time';
 import {selectIsCovered, selectIsLocked} from '../../src/redux/lock/selectors';
 import {disableAppLock, enableAppLock, unlockApp} from '../../src/redux/lock/thunks';
+import {evaluateDeadlines} from '../../src/redux/session/thunks';
 import {startApp} from '../../src/startApp';
 import {createTestApp} from '../factories/createTestApp';
 
@@ -145,6 +146,14 @@ describe('system dialogs', () => {
     );
     await leaveAndReturn(app, durationMs);
     expect(isLocked(app)).toBe(expected);
+  });
+
+  test('locks after a long absence through a picker, before the user returns', async () => {
+    const app = await createProtectedApp();
+    await showSystemDialog(app, GALLERY, () => app.phone.setAppState('background'));
+    await app.advanceTime(3 * MINUTE_MS);
+    app.dispatch(evaluateDeadlines());
+    expect(isLocked(app)).toBe(true);
   });
 
   test('locks if the clock is set back during a picker', async () => {

@@ -1,6 +1,7 @@
 import {getConnectionName} from '../../domain/connections';
 import {selectConnection} from '../connections/selectors';
 import {notificationActionReceived} from '../lifecycleActions';
+import {selectIsLocked} from '../lock/selectors';
 import {cancelNotification, showNotification} from '../notifications/thunks';
 import {selectIsLoaded} from '../session/selectors';
 import {routeRequested} from '../session/slice';
@@ -55,8 +56,8 @@ export const addFindNotificationListeners = startListening => {
         dispatch(answerFind({connectionId, findId, isAllowed: false}));
         return;
       }
-      if (getState().session.isLocked) {
-        await condition((action, state) => !state.session.isLocked);
+      if (selectIsLocked(getState())) {
+        await condition((action, state) => !selectIsLocked(state));
       }
       if (actionId === 'allow') {
         dispatch(answerFind({connectionId, findId, isAllowed: true}));

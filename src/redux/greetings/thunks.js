@@ -4,6 +4,7 @@ import {getGreetingWaitMs} from '../../domain/greetings';
 import {MINUTE_MS} from '../../domain/time';
 import {selectConnection} from '../connections/selectors';
 import {selectCanExchangeMessages} from '../detection/messageSelectors';
+import {selectIsLocked} from '../lock/selectors';
 import {cancelNotification, showNotification} from '../notifications/thunks';
 import {greetingSendingChanged} from './activitySlice';
 import {selectCanSayHi, selectGreetings, selectIsSendingHi} from './selectors';
@@ -63,7 +64,7 @@ export const receiveHi =
         namelessText: {title: 'Someone says hi', body},
         data: {connectionId},
         // The system's banner would cover the in-app greeting.
-        isSilent: state.session.appState === 'active' && !state.session.isLocked,
+        isSilent: state.session.appState === 'active' && !selectIsLocked(state),
       }),
     );
   };

@@ -44,7 +44,7 @@ const ExportProgress = ({status: {step, part, percent, hasSaveFailed}}) => {
       <EmptyState
         icon="folder-zip-outline"
         title={partCount > 1 ? `Part ${partName} is ready` : 'Your export is ready'}
-        message={`${fileName} (${formatByteCount(byteCount)}). Choose a private place to keep it.`}
+        message={`${fileName}\n${formatByteCount(byteCount)} · Keep it somewhere private`}
       />
     </>
   );

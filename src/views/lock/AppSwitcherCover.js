@@ -4,7 +4,7 @@ import {BRAND_COLORS} from '../../assets/palette';
 import Logo from '../components/Logo';
 import {createStylesHook} from '../theme/createStylesHook';
 
-/** Lies over the screens instead of hiding them, so a permission prompt leaves the layout intact. */
+/** Hides the screens while the app is not active, which is when the app switcher captures them. */
 const AppSwitcherCover = () => {
   const styles = useStyles();
 

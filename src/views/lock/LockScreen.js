@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useState} from 'react';
-import {BackHandler, Keyboard, Platform} from 'react-native';
+import {Keyboard} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {selectShouldPromptForUnlock} from '../../redux/lock/selectors';
@@ -7,11 +7,7 @@ import {unlockApp} from '../../redux/lock/thunks';
 import BrandMessage from '../components/BrandMessage';
 import Button from '../components/Button';
 import {useServices} from '../hooks/useServices';
-
-const exitApp = () => {
-  BackHandler.exitApp();
-  return true;
-};
+import LockWindow from './LockWindow';
 
 const LockScreen = () => {
   const dispatch = useDispatch();
@@ -38,30 +34,27 @@ const LockScreen = () => {
 
   useEffect(() => {
     Keyboard.dismiss();
-    if (Platform.OS === 'android') {
-      // Otherwise the back button would close the hidden screens and discard their drafts.
-      const subscription = BackHandler.addEventListener('hardwareBackPress', exitApp);
-      return () => subscription.remove();
-    }
   }, []);
 
   return (
-    <BrandMessage
-      title="Nearkeep is locked"
-      message={
-        status === 'failed'
-          ? 'Your phone couldn’t check that it’s you. Try again, or lock and unlock your phone first.'
-          : 'Your moments are for your eyes only. Unlock the way you unlock your phone.'
-      }
-    >
-      <Button
-        title="Unlock"
-        icon="fingerprint"
-        variant="inverse"
-        isBusy={status === 'pending'}
-        onPress={requestUnlock}
-      />
-    </BrandMessage>
+    <LockWindow>
+      <BrandMessage
+        title="Nearkeep is locked"
+        message={
+          status === 'failed'
+            ? 'Your phone couldn’t check that it’s you. Try again, or lock and unlock your phone first.'
+            : 'Your moments are for your eyes only.'
+        }
+      >
+        <Button
+          title="Unlock"
+          icon="fingerprint"
+          variant="inverse"
+          isBusy={status === 'pending'}
+          onPress={requestUnlock}
+        />
+      </BrandMessage>
+    </LockWindow>
   );
 };
 

@@ -28,7 +28,11 @@ const RootNavigator = () => {
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
-      <View aria-hidden={isLocked} style={isLocked ? styles.hidden : styles.fill}>
+      <View
+        collapsable={false}
+        aria-hidden={isLocked}
+        style={[styles.fill, isLocked && styles.hidden]}
+      >
         <Stack.Navigator
           screenOptions={{
             headerShown: false,
@@ -54,7 +58,8 @@ const RootNavigator = () => {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  hidden: {display: 'none'},
+  // With display: 'none', lists would measure every row as empty and lose their scroll position.
+  hidden: {opacity: 0, pointerEvents: 'none'},
 });
 
 export default RootNavigator;

@@ -2,12 +2,13 @@ import {Fragment} from 'react';
 
 import Banner from '../components/Banner';
 import ListCard from '../components/ListCard';
+import ListRow from '../components/ListRow';
 import Screen from '../components/Screen';
 import SectionLabel from '../components/SectionLabel';
 import PrivacyFact from './PrivacyFact';
 import {PRIVACY_TOPICS} from './privacyTopics';
 
-const PrivacyScreen = () => (
+const PrivacyScreen = ({navigation}) => (
   <Screen title="Your privacy">
     <Banner
       tone="success"
@@ -25,6 +26,15 @@ const PrivacyScreen = () => (
         </ListCard>
       </Fragment>
     ))}
+    <SectionLabel>See for yourself</SectionLabel>
+    <ListCard>
+      <ListRow
+        icon="export-variant"
+        title="Export your data"
+        subtitle="Read everything as ordinary files"
+        onPress={() => navigation.navigate('Export')}
+      />
+    </ListCard>
   </Screen>
 );
 

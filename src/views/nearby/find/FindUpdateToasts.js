@@ -6,6 +6,7 @@ import {getConnectionName} from '../../../domain/connections';
 import {isRunning} from '../../../domain/finds';
 import {selectConnection} from '../../../redux/connections/selectors';
 import {selectFindsById} from '../../../redux/finds/selectors';
+import {selectIsLocked} from '../../../redux/lock/selectors';
 import {useToast} from '../../hooks/useToast';
 import {describeEnd} from './describeFind';
 
@@ -32,7 +33,7 @@ const FindUpdateToasts = () => {
     const previousFinds = previousFindsRef.current;
     previousFindsRef.current = finds;
     const state = store.getState();
-    if (state.session.isLocked) {
+    if (selectIsLocked(state)) {
       return;
     }
     for (const [connectionId, find] of Object.entries(finds)) {
