@@ -28,7 +28,7 @@ export const CAUSE_DESCRIPTIONS = {
     icon: 'bluetooth-off',
     message: 'Bluetooth is switched off.',
     settingsPage: 'bluetooth',
-    androidSteps: 'Switch it on. It also works in airplane mode.',
+    androidSteps: 'You can keep it on in airplane mode too.',
     iosSteps: 'Switch it on in Control Center, or at the top level of Settings.',
     isBlocking: true,
   },
@@ -43,7 +43,7 @@ export const CAUSE_DESCRIPTIONS = {
     icon: 'map-marker-off-outline',
     message: 'Location is switched off, and this Android version needs it for Bluetooth.',
     settingsPage: 'location',
-    androidSteps: 'Switch it on. Detection never reads where you are.',
+    androidSteps: 'Detection never reads where you are.',
     isBlocking: true,
   },
   [DetectionCause.BACKGROUND_RESTRICTED]: {

@@ -37,9 +37,14 @@ const FindFooter = ({find}) => {
   // Done is last, so that a double tap on Stop cannot send a new request.
   return (
     <>
+      {canExchange && waitMs > 0 && (
+        <Text variant="caption" color="secondaryText" align="center" maxScale={1.4}>
+          You can ask again in {formatCountdown(waitMs)}
+        </Text>
+      )}
       {canExchange && (
         <Button
-          title={waitMs > 0 ? `Ask again in ${formatCountdown(waitMs)}` : 'Request Find'}
+          title="Ask again"
           icon="radar"
           variant="tonal"
           isDisabled={waitMs > 0}

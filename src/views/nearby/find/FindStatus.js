@@ -8,25 +8,29 @@ import {SECOND_MS} from '../../../domain/time';
 import {selectCloseness} from '../../../redux/finds/selectors';
 import Text from '../../components/Text';
 import {useIsLocked} from '../../hooks/useIsLocked';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
+import {useIsTextCramped} from '../../hooks/useIsTextCramped';
 import {useNow} from '../../hooks/useNow';
 import {useConnectionName} from '../useConnectionName';
 import ClosenessMeter from './ClosenessMeter';
 import {describeFind} from './describeFind';
 import FindRings from './FindRings';
 
-const MIN_RINGS_SIZE = 128;
 const MAX_RINGS_SIZE = 320;
-// The header, the text, the meter and the footer.
-const RESERVED_HEIGHT = 520;
+const CRAMPED_RINGS_SIZE = 96;
 
 const FindStatus = ({find}) => {
   const {connectionId} = find;
   const {height} = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
+  const isTextCramped = useIsTextCramped();
   const isLocked = useIsLocked();
   const nowMs = useNow(SECOND_MS);
   const closeness = useSelector(state => selectCloseness(state, connectionId, nowMs));
   const {title, message} = describeFind(find, closeness, useConnectionName(connectionId));
-  const ringsSize = Math.min(MAX_RINGS_SIZE, Math.max(MIN_RINGS_SIZE, height - RESERVED_HEIGHT));
+  const ringsSize = isTextCramped
+    ? CRAMPED_RINGS_SIZE
+    : Math.min(MAX_RINGS_SIZE, height * (isShortWindow ? 0.27 : 0.36));
 
   useEffect(() => {
     if (!isLocked) {
@@ -35,14 +39,15 @@ const FindStatus = ({find}) => {
   }, [title, isLocked]);
 
   return (
-    <View style={[styles.status, {gap: ringsSize / 14}]}>
+    <View style={[styles.status, !isShortWindow && styles.tallStatus]}>
       <FindRings
         connectionId={connectionId}
         closeness={closeness}
         isRunning={isRunning(find)}
         size={ringsSize}
       />
-      <View style={styles.text}>
+      {/* Keyboard users need a focusable element to scroll large text. */}
+      <View tabIndex={0} style={styles.text}>
         <Text role="heading" aria-level={2} variant="title" align="center">
           {title}
         </Text>
@@ -56,7 +61,8 @@ const FindStatus = ({find}) => {
 };
 
 const styles = StyleSheet.create({
-  status: {alignItems: 'center'},
+  status: {alignItems: 'center', gap: SPACING.md},
+  tallStatus: {gap: SPACING.xl, paddingTop: SPACING.lg},
   text: {gap: SPACING.xs},
 });
 
