@@ -1,8 +1,8 @@
 import {awardFirstPosterBadge} from '../badges/thunks';
 
-/** Moves the capture to a neutral name in the scratch directory, replacing the previous one. */
-const capturePoster = async ({viewRef, size}, {fileStore, storage, viewCapture}) => {
-  const path = `${await storage.getScratchDirectory()}/poster.png`;
+/** Moves the capture to the scratch directory, which is emptied at launch. */
+const capturePoster = async ({viewRef, size}, {crypto, fileStore, storage, viewCapture}) => {
+  const path = `${await storage.getScratchDirectory()}/poster-${crypto.randomUuid().slice(0, 8)}.png`;
   await fileStore.move(await viewCapture.captureView(viewRef, size), path);
   return path;
 };
@@ -22,7 +22,7 @@ export const savePoster = capture => async (dispatch, getState, services) => {
 };
 
 /**
- * The file stays until the next export or launch, because the receiving app can read it after the
+ * The file stays until the next launch, because the receiving app can read it after the
  * share sheet has closed.
  */
 export const sharePoster = capture => async (dispatch, getState, services) => {

@@ -14,7 +14,7 @@ const PosterActions = ({posterRef, loadTracker}) => {
   const dispatch = useDispatch();
   const showToast = useToast();
   const {ensurePermission, dialogProps} = usePermission('gallery');
-  // Both exports use one file, so the other button waits.
+  // Each button ignores its own second tap. This also keeps the two exports from overlapping.
   const [runningExport, setRunningExport] = useState(null);
 
   /** Resolves to the thunk's result, or to false if the user left while photos were loading. */

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {formatCount, formatMonth} from '../../../domain/format';
+import {hasFooterText} from '../../../domain/posters';
 import Landscape from '../../books/Landscape';
 import {formatPosterList} from '../formatPosterList';
 import PosterFooter from '../PosterFooter';
@@ -11,6 +12,9 @@ import CalendarPosterGrid from './CalendarPosterGrid';
 
 const COLORS = {paper: '#C2452A', shade: '#A63920', ink: '#FFFAF4'};
 
+// Up to this many photos are shown large, not inside their days.
+const MAX_LARGE_PHOTO_COUNT = 2;
+
 const formatSubtitle = ({stats, names}) => {
   const dayCount = stats && formatCount(stats.dayKeys.length, 'day');
   if (names.length === 0) {
@@ -19,22 +23,21 @@ const formatSubtitle = ({stats, names}) => {
   return `${dayCount ? `${dayCount} with` : 'With'} ${formatPosterList(names)}`;
 };
 
-const MIN_PHOTO_COUNT_FOR_DAYS = 3;
-
-/** A day holds one photo. The others, and a few that deserve more room, go below the calendar. */
+/** A day holds one photo, and without stats a photo has no day. */
 const listDayPhotos = photos =>
-  photos.length < MIN_PHOTO_COUNT_FOR_DAYS
-    ? []
-    : photos.filter(
-        photo => photo.dayKey && photo === photos.find(item => item.dayKey === photo.dayKey),
-      );
+  photos.filter(
+    photo => photo.dayKey && photo === photos.find(item => item.dayKey === photo.dayKey),
+  );
 
 const CalendarPoster = ({content}) => {
   const {monthKey, photos, stats} = content;
   const subtitle = formatSubtitle(content);
-  const dayPhotos = listDayPhotos(photos);
+  const dayPhotos = photos.length > MAX_LARGE_PHOTO_COUNT ? listDayPhotos(photos) : [];
   const stripPhotos = photos.filter(photo => !dayPhotos.includes(photo));
   const isBlank = photos.length === 0 && stats === null;
+  const isStripLarge = stripPhotos.length <= MAX_LARGE_PHOTO_COUNT;
+  // Above a footer, a full-width photo would be cropped to a sliver.
+  const isStripBeside = isStripLarge && hasFooterText(content);
 
   return (
     <PosterPage color={COLORS.paper}>
@@ -48,31 +51,25 @@ const CalendarPoster = ({content}) => {
           </PosterText>
         )}
       </View>
-      <CalendarPosterGrid
-        monthKey={monthKey}
-        dayKeys={stats?.dayKeys ?? []}
-        photos={dayPhotos}
-        colors={COLORS}
-      />
-      {(stripPhotos.length > 0 || isBlank) && (
-        <View
-          style={[
-            styles.strip,
-            dayPhotos.length === 0 && stripPhotos.length <= 3 && styles.tallStrip,
-          ]}
-        >
-          {isBlank && (
-            <View style={styles.picture}>
-              <Landscape monthKey={monthKey} />
-            </View>
-          )}
-          {stripPhotos.map(({media}) => (
-            <View key={media.id} style={styles.picture}>
-              <PosterPhoto media={media} />
-            </View>
-          ))}
-        </View>
-      )}
+      <View style={[styles.body, isStripBeside && styles.row]}>
+        <CalendarPosterGrid
+          monthKey={monthKey}
+          dayKeys={stats?.dayKeys ?? []}
+          photos={dayPhotos}
+          colors={COLORS}
+        />
+        {(stripPhotos.length > 0 || isBlank) && (
+          <View
+            style={[styles.strip, !isStripBeside && styles.row, isStripLarge && styles.largeStrip]}
+          >
+            {(isBlank ? [null] : stripPhotos).map((photo, index) => (
+              <View key={index} style={styles.picture}>
+                {photo ? <PosterPhoto media={photo.media} /> : <Landscape monthKey={monthKey} />}
+              </View>
+            ))}
+          </View>
+        )}
+      </View>
       <PosterFooter content={content} color={COLORS.ink} />
     </PosterPage>
   );
@@ -80,8 +77,10 @@ const CalendarPoster = ({content}) => {
 
 const styles = StyleSheet.create({
   heading: {marginTop: -6, marginBottom: 14},
-  strip: {flex: 2, flexDirection: 'row', gap: 5, marginTop: 10},
-  tallStrip: {flex: 4},
+  body: {flex: 1, gap: 12},
+  row: {flexDirection: 'row'},
+  strip: {flex: 2, gap: 5},
+  largeStrip: {flex: 3.5},
   picture: {flex: 1, overflow: 'hidden', borderRadius: 12},
 });
 
