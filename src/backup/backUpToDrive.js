@@ -90,14 +90,17 @@ export const backUpToDrive = async context => {
   const directory = openDriveDirectory(target, cipher.backupKey.saltHex);
 
   const commitNames = await directory.listCommitNames();
-  const [, storedSizes] = await Promise.all([
-    assertOwnership(context, directory, commitNames),
+  const inspection = Promise.all([
     directory.listChunkSizes(),
+    assertOwnership(context, directory, commitNames),
   ]);
-
-  const {commit, chunks} = await writeArchive(context, archive =>
-    uploadChunks(context, directory, storedSizes, archive),
-  );
+  // The shards are encoded while the drive answers. No upload starts before it has.
+  const [[storedSizes], {commit, chunks}] = await Promise.all([
+    inspection,
+    writeArchive(context, archive =>
+      inspection.then(([sizes]) => uploadChunks(context, directory, sizes, archive)),
+    ),
+  ]);
   await writeCommit(context, directory, commitNames, commit);
 
   const referencedNames = new Set(chunks.map(chunk => chunk.name));

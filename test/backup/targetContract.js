@@ -11,14 +11,7 @@ import {
   readUserData,
   restore,
 } from './backupApp';
-
-const SYSTEM_CLOCK = {
-  now: Date.now,
-  setTimer: (callback, delayMs) => {
-    const timer = setTimeout(callback, delayMs);
-    return () => clearTimeout(timer);
-  },
-};
+import {SYSTEM_CLOCK} from './systemClock';
 
 const sortByName = entries =>
   entries.sort((first, second) => first.name.localeCompare(second.name));

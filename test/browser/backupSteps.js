@@ -12,7 +12,7 @@ export const submitLogin = async (phone, changes) => {
   await phone.pressButton('Connect');
 };
 
-export const submitFirstPassphrase = async phone => {
+const submitFirstPassphrase = async phone => {
   await fillField(phone, 'Passphrase', PASSPHRASE);
   await fillField(phone, 'Passphrase again', PASSPHRASE);
   await phone.pressButton('Save and back up');
