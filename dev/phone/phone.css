@@ -25,6 +25,16 @@ textarea {
   field-sizing: content;
 }
 
+/* A covered screen keeps its layout on a phone. Without one, a list measures every row as empty. */
+#root div[style*='display: none'] {
+  display: flex !important;
+
+  &,
+  * {
+    visibility: hidden !important;
+  }
+}
+
 /* A page cannot set env(safe-area-inset-*), so this overrides the element that measures them. */
 [style*='safe-area-inset-top'] {
   padding: 47px 0 34px !important;

@@ -90,6 +90,21 @@ test('adds a missed moment, moves it to another month and keeps it after a reloa
   expect(Object.keys((await phoneA.getState()).moments)).toEqual(['2026-09']);
 });
 
+test('keeps the scroll position while a moment is opened and edited', async () => {
+  const {phoneA} = await openPreview({data: 'sample'});
+  await phoneA.pressButton('Calendar');
+  await phoneA.getByRole('button', /October 13/).click();
+  const card = phoneA.getByRole('button', /^Maya 2 h 42 min/);
+  await waitUntilAtTop(phoneA, card);
+
+  await card.click();
+  await phoneA.getByRole('checkbox', 'Favorite').click();
+  await phoneA.pressButton('Back');
+
+  await waitUntilAtTop(phoneA, card);
+  expect(await card.getByRole('img', {name: 'Favorite'}).count()).toBe(1);
+});
+
 test('keeps a bounded number of cards mounted while scrolling through 10,000 moments', async () => {
   const {phoneA} = await openPreview({data: 'large'});
 
