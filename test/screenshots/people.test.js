@@ -1,3 +1,5 @@
+import {randomBytes, randomUUID} from 'node:crypto';
+import {formatPairingCode} from '../../src/domain/pairingCode';
 import {connectionChanged} from '../../src/redux/connections/slice';
 import {SECOND_MS} from '../../src/domain/time';
 import {captureScreen} from '../browser/harness/captureScreen';
@@ -67,4 +69,19 @@ test('Add connection without the camera and Bluetooth', async () => {
   await phoneA.navigate('AddConnection');
   await phoneA.getByText('The camera isn’t allowed').waitFor();
   await captureScreen(phoneA, 'pairing-refused');
+});
+
+test('Reconnect from a scan', async () => {
+  const {phoneA, phoneB} = await openPreview({data: 'paired'});
+  await phoneA.navigate('AddConnection');
+  await phoneB.navigate('AddConnection');
+  await phoneB.getByRole('img', 'Your QR code').waitFor();
+  await phoneA.scanOtherPhone();
+  await phoneA.getByText(/already connected/).waitFor();
+  await captureScreen(phoneA, 'pairing-already-connected');
+
+  await phoneA.scanText(
+    formatPairingCode({profileId: randomUUID(), name: 'Maya', half: randomBytes(16)}),
+  );
+  await captureScreen(phoneA, 'pairing-same-name');
 });

@@ -30,10 +30,10 @@ const MyCodeCard = ({code, isWaiting}) => {
           backgroundColor={BRAND_COLORS.white}
         />
       </View>
-      <Text variant="strong" align="center">
+      <Text variant="strong" align="center" maxScale={1.3}>
         {`${parsePairingCode(code).name}’s code`}
       </Text>
-      <Text variant="caption" color="secondaryText" align="center">
+      <Text variant="caption" color="secondaryText" align="center" maxScale={1.3}>
         {isWaiting ? 'Hold this up to their camera.' : 'Let them scan this, and scan theirs below.'}
       </Text>
     </Card>

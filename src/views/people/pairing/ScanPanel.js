@@ -1,12 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '../../../assets/dimensions';
+import {useIsTextCramped} from '../../hooks/useIsTextCramped';
 import CameraView from './CameraView';
 import SameNameDialog from './SameNameDialog';
 import ScanErrorBanner from './ScanErrorBanner';
 import {useCodeHandler} from './useCodeHandler';
 
 const ScanPanel = ({isNewConnection, saveScan}) => {
+  const isTextCramped = useIsTextCramped();
   const {outcome, handleCode, clearOutcome, resubmitCode} = useCodeHandler({
     isNewConnection,
     saveScan,
@@ -20,7 +22,7 @@ const ScanPanel = ({isNewConnection, saveScan}) => {
           error={outcome.error}
           onReconnect={resubmitCode}
           onDismiss={clearOutcome}
-          style={styles.banner}
+          style={!isTextCramped && styles.overlay}
         />
       )}
       {outcome?.sameNameConnection && (
@@ -35,8 +37,9 @@ const ScanPanel = ({isNewConnection, saveScan}) => {
 };
 
 const styles = StyleSheet.create({
-  panel: {flexGrow: 1},
-  banner: {position: 'absolute', right: SPACING.sm, bottom: SPACING.sm, left: SPACING.sm},
+  // A banner that is too tall to overlay the camera goes above it.
+  panel: {flexGrow: 1, flexDirection: 'column-reverse', gap: SPACING.md},
+  overlay: {position: 'absolute', right: SPACING.sm, bottom: SPACING.sm, left: SPACING.sm},
 });
 
 export default ScanPanel;
