@@ -47,8 +47,9 @@ test('the lock screen has the same pixels over an open screen as at a cold start
   const {phone} = await openProtectedApp();
   const capturePixels = async () => {
     await expectOnlyLockScreen(phone);
-    await phone.page.mouse.move(0, 0);
-    return phone.frame.locator('body').screenshot({mask: [phone.getByRole('button', 'Unlock')]});
+    const box = await phone.screen.boundingBox();
+    // Leaves out the preview's clock and rounded corners, and the button's focus ring.
+    return phone.page.screenshot({clip: {...box, y: box.y + 50, height: box.height - 180}});
   };
   await leaveAndReturn(phone);
   const pixelsOverSettings = await capturePixels();
@@ -138,4 +139,15 @@ test('removing the passcode lets the owner in', async () => {
   await phone.getByText(/App lock is paused/).waitFor();
   await phone.getByRole('switch', 'App lock').click();
   await phone.getByRole('switch', {name: 'App lock', checked: false}).waitFor();
+});
+
+test('an inactive iPhone shows the cover, and needs no unlock afterwards', async () => {
+  const {phone} = await openProtectedApp({data: 'paired', osA: 'ios'});
+  const cover = phone.getByRole('img', 'Nearkeep');
+  await phone.evaluate(({system}) => system.setAppState('inactive'));
+  expect(await cover.boundingBox()).toEqual(await phone.frame.locator('body').boundingBox());
+
+  await phone.evaluate(({system}) => system.setAppState('active'));
+  await phone.pressButton('Appearance');
+  expect(await cover.count()).toBe(0);
 });

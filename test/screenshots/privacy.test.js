@@ -36,6 +36,24 @@ test('Export', async () => {
   await captureScreen(phone, 'export-saved');
 });
 
+test('Export on a full phone, and in progress', async () => {
+  const phone = await openSettings();
+  await phone.pressButton('Export');
+  await phone.evaluate(async ({waitForApp}) => {
+    const {fileStore} = (await waitForApp()).services;
+    const freeByteCounts = [0, 1e9];
+    fileStore.getFreeByteCount = async () => freeByteCounts.shift();
+    fileStore.appendBytes = () => new Promise(() => {});
+  });
+  await phone.pressButton('Export without encryption');
+  await phone.getByText('This phone is too full').waitFor();
+  await captureScreen(phone, 'export-disk-full');
+
+  await phone.pressButton('Try again');
+  await phone.getByRole('progressbar', 'Packing your export').waitFor();
+  await captureScreen(phone, 'export-progress');
+});
+
 test('Appearance', async () => {
   const phone = await openSettings();
   await phone.pressButton('Appearance');
