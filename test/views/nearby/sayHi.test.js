@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {MessageKind} from '../../../src/bluetooth/frames';
 import {MINUTE_MS} from '../../../src/domain/time';
+import {settingsChanged} from '../../../src/redux/settings/slice';
 import {createMessagingApp} from '../../nearby/createMessagingApp';
 import {advanceTime, applyChange, press, renderApp} from '../renderApp';
 
@@ -60,4 +61,19 @@ test('shows a received greeting, which can be answered', async () => {
 
   expect(screen.queryByText('Maya says hi')).toBeNull();
   expect(screen.getByText('You said hi to Maya')).toBeVisible();
+});
+
+test('shows no greeting or Find prompt while the app is locked', async () => {
+  const {app, receiveMessage} = await createMessagingApp();
+  app.fakes.authenticator.authenticate = async () => false;
+  app.dispatch(settingsChanged({appLockEnabled: true}));
+  await app.launchApp();
+  await renderApp(app);
+
+  await applyChange(app, () => {
+    receiveMessage(MessageKind.HI);
+    receiveMessage(MessageKind.FIND_REQUEST, 120);
+  });
+
+  expect(screen.queryByText(/Maya/)).toBeNull();
 });
