@@ -14,6 +14,14 @@ import {usePendingRoute} from './usePendingRoute';
 
 const Stack = createStackNavigator();
 
+// With `animation: 'none'` the stack removes a covered screen's layout, and a list on it then
+// measures every row as empty, mounts them all and loses its scroll position.
+const INSTANT_SPEC = {animation: 'timing', config: {duration: 0}};
+const INSTANT_TRANSITION = {
+  animation: 'fade',
+  transitionSpec: {open: INSTANT_SPEC, close: INSTANT_SPEC},
+};
+
 // A screen is never reused for other ids, so its local state cannot reach another record.
 const getRouteId = ({params}) => JSON.stringify(params);
 
@@ -37,7 +45,7 @@ const RootNavigator = () => {
           screenOptions={{
             headerShown: false,
             cardStyle: styles.fill,
-            ...(isMotionReduced && {animation: 'none'}),
+            ...(isMotionReduced && INSTANT_TRANSITION),
           }}
         >
           {Object.entries(routes).map(([name, component]) => (
