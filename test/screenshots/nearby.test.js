@@ -30,6 +30,10 @@ test('a Find request', async () => {
   await captureScreen(phoneA, 'find-waiting');
   await captureScreen(phoneB, 'find-prompt');
 
+  await phoneB.pressNotification('Sam wants to find you');
+  await phoneB.getByRole('heading', 'Finding Sam').waitFor();
+  await captureScreen(phoneB, 'find-request');
+
   await phoneB.pressButton('Decline');
   await advanceTime(DELIVERY_MS);
   await captureScreen(phoneA, 'find-declined');

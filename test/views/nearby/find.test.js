@@ -134,6 +134,16 @@ test.each([
   expect(listNotifications('findRequest')).toEqual([]);
 });
 
+test('a crossing request is answered on the Find screen', async () => {
+  const {app, receiveMessage} = await renderRequest();
+  await applyChange(app, () => receiveMessage(MessageKind.FIND_REQUEST, 120));
+  expect(getHeading('Maya wants to find you')).toBeVisible();
+
+  await press('Allow 15 min');
+
+  expect(getHeading('Waiting')).toBeVisible();
+});
+
 test('shows no prompt after the switch is turned off', async () => {
   const {app, receiveMessage} = await renderPerson();
 

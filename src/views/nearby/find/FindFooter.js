@@ -9,6 +9,7 @@ import {requestFind, stopFind} from '../../../redux/finds/thunks';
 import Button from '../../components/Button';
 import Text from '../../components/Text';
 import {useNow} from '../../hooks/useNow';
+import FindAnswerButtons from './FindAnswerButtons';
 import FindCountdown from './FindCountdown';
 
 const FindFooter = ({find}) => {
@@ -17,6 +18,15 @@ const FindFooter = ({find}) => {
   const navigation = useNavigation();
   const waitMs = getRequestWaitMs(find, useNow(SECOND_MS));
   const canExchange = useSelector(state => selectCanExchangeMessages(state, connectionId));
+
+  if (find.isAwaitingUser) {
+    return (
+      <>
+        <FindCountdown find={find} />
+        <FindAnswerButtons find={find} />
+      </>
+    );
+  }
 
   if (isRunning(find)) {
     return (

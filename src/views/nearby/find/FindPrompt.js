@@ -4,40 +4,36 @@ import {useDispatch, useSelector} from 'react-redux';
 import {SPACING} from '../../../assets/dimensions';
 import {selectUnansweredFind} from '../../../redux/finds/selectors';
 import {answerFind} from '../../../redux/finds/thunks';
-import {routeRequested} from '../../../redux/session/slice';
-import ConfirmDialog from '../../components/ConfirmDialog';
 import ConnectionAvatar from '../../components/ConnectionAvatar';
+import Dialog from '../../components/Dialog';
 import {useConnectionName} from '../useConnectionName';
+import {describeFind} from './describeFind';
+import FindAnswerButtons from './FindAnswerButtons';
 import FindCountdown from './FindCountdown';
+import {useOpenFindConnectionId} from './useOpenFindConnectionId';
 
+/** Asks for the answer to a request, except on its Find screen, which has the same buttons. */
 const FindPrompt = () => {
   const dispatch = useDispatch();
   const find = useSelector(selectUnansweredFind);
   const name = useConnectionName(find?.connectionId);
-  if (!find) {
+  const openConnectionId = useOpenFindConnectionId();
+  if (!find || find.connectionId === openConnectionId) {
     return null;
   }
   const {id: findId, connectionId} = find;
 
-  const allowFind = () => {
-    dispatch(answerFind({connectionId, findId, isAllowed: true}));
-    dispatch(routeRequested({name: 'Find', params: {connectionId}}));
-  };
-
   return (
-    <ConfirmDialog
+    <Dialog
       isVisible
       closesOnBackdrop={false}
       illustration={<ConnectionAvatar connectionId={connectionId} size={64} />}
-      title={`${name} wants to find you`}
-      message="For 15 minutes you both see how close you are. No location is shared, and either of you can stop it."
-      confirmTitle="Allow 15 min"
-      cancelTitle="Decline"
-      onConfirm={allowFind}
-      onCancel={() => dispatch(answerFind({connectionId, findId, isAllowed: false}))}
+      {...describeFind(find, null, name)}
+      onClose={() => dispatch(answerFind({connectionId, findId, isAllowed: false}))}
     >
       <FindCountdown find={find} style={styles.countdown} />
-    </ConfirmDialog>
+      <FindAnswerButtons find={find} />
+    </Dialog>
   );
 };
 

@@ -48,7 +48,12 @@ const FindStatus = ({find}) => {
       />
       {/* Keyboard users need a focusable element to scroll large text. */}
       <View tabIndex={0} style={styles.text}>
-        <Text role="heading" aria-level={2} variant="title" align="center">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={find.isAwaitingUser ? 'heading' : 'title'}
+          align="center"
+        >
           {title}
         </Text>
         <Text color="secondaryText" align="center">

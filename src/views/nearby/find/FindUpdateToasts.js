@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {useSelector, useStore} from 'react-redux';
 
@@ -9,6 +8,7 @@ import {selectFindsById} from '../../../redux/finds/selectors';
 import {selectIsLocked} from '../../../redux/lock/selectors';
 import {useToast} from '../../hooks/useToast';
 import {describeEnd} from './describeFind';
+import {useOpenFindConnectionId} from './useOpenFindConnectionId';
 
 /** Returns the text for a change that the user did not make, or null. */
 const describeUpdate = (find, previous, name) => {
@@ -24,7 +24,7 @@ const describeUpdate = (find, previous, name) => {
 /** Reports the start or end of a session while the user is on another screen. */
 const FindUpdateToasts = () => {
   const store = useStore();
-  const rootNavigation = useNavigation();
+  const openConnectionId = useOpenFindConnectionId();
   const showToast = useToast();
   const finds = useSelector(selectFindsById);
   const previousFindsRef = useRef(finds);
@@ -39,11 +39,11 @@ const FindUpdateToasts = () => {
     for (const [connectionId, find] of Object.entries(finds)) {
       const name = getConnectionName(selectConnection(state, connectionId));
       const text = describeUpdate(find, previousFinds[connectionId], name);
-      if (text && rootNavigation.getCurrentRoute()?.name !== 'Find') {
+      if (text && connectionId !== openConnectionId) {
         showToast(text);
       }
     }
-  }, [finds, rootNavigation, showToast, store]);
+  }, [finds, openConnectionId, showToast, store]);
 
   return null;
 };

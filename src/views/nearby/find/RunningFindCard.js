@@ -7,7 +7,7 @@ import ListRow from '../../components/ListRow';
 import {useNow} from '../../hooks/useNow';
 import {useConnectionName} from '../useConnectionName';
 
-const RunningFindCard = ({find: {connectionId, state, expiresAt}}) => {
+const RunningFindCard = ({find: {connectionId, state, expiresAt, isAwaitingUser}}) => {
   const navigation = useNavigation();
   const name = useConnectionName(connectionId);
   const countdown = formatCountdown(expiresAt - useNow(SECOND_MS));
@@ -16,7 +16,7 @@ const RunningFindCard = ({find: {connectionId, state, expiresAt}}) => {
     <ListCard>
       <ListRow
         icon="radar"
-        title={`Finding ${name}`}
+        title={isAwaitingUser ? `Find request from ${name}` : `Finding ${name}`}
         subtitle={state === 'active' ? `Ends in ${countdown}` : 'Waiting for an answer'}
         onPress={() => navigation.navigate('Find', {connectionId})}
       />

@@ -3,10 +3,11 @@ import {useSelector} from 'react-redux';
 import {selectRunningFinds} from '../../../redux/finds/selectors';
 import RunningFindCard from './RunningFindCard';
 
-/** A link back to each session that is running. FindPrompt shows an unanswered one. */
+/**
+ * A link to each running session. Unanswered requests are included, because iOS cannot present
+ * FindPrompt while another modal is open.
+ */
 const RunningFinds = () =>
-  useSelector(selectRunningFinds)
-    .filter(find => !find.isAwaitingUser)
-    .map(find => <RunningFindCard key={find.id} find={find} />);
+  useSelector(selectRunningFinds).map(find => <RunningFindCard key={find.id} find={find} />);
 
 export default RunningFinds;

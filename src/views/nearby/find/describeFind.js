@@ -16,7 +16,10 @@ const describeCloseness = (closeness, name) =>
 
 const describeRequest = ({isAwaitingUser, deliveredAt}, name) => {
   if (isAwaitingUser) {
-    return {title: 'Your turn', message: 'Find starts only if you allow it.'};
+    return {
+      title: `${name} wants to find you`,
+      message: 'For 15 minutes you both see how close you are. No location is shared.',
+    };
   }
   return {
     title: 'Waiting',
