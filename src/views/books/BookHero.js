@@ -1,9 +1,10 @@
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 
-import {RADII, SPACING} from '../../assets/dimensions';
+import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../assets/dimensions';
 import {getConnectionName} from '../../domain/connections';
-import {formatMonth, formatNameList} from '../../domain/format';
+import {formatMonth} from '../../domain/format';
 import {selectBookCover} from '../../redux/books/selectors';
 import {selectConnectionsById} from '../../redux/connections/selectors';
 import Logo from '../components/Logo';
@@ -11,18 +12,21 @@ import Photo from '../components/Photo';
 import Scrim from '../components/Scrim';
 import Text from '../components/Text';
 import {createStylesHook} from '../theme/createStylesHook';
+import {formatFittedList} from './formatFittedList';
 import {getPlaceholderColors} from './placeholderColors';
 
 /** The cover and title of a book, above the rounded top of its content. */
 const BookHero = ({monthKey, people, height}) => {
   const styles = useStyles();
+  // Leaves room for the back button, which floats above the hero.
+  const paddingTop = useSafeAreaInsets().top + MIN_TOUCH_SIZE + SPACING.sm;
   const cover = useSelector(state => selectBookCover(state, monthKey));
   const connectionsById = useSelector(selectConnectionsById);
   const names = people.map(({connectionId}) => getConnectionName(connectionsById[connectionId]));
   const placeholder = getPlaceholderColors(monthKey);
 
   return (
-    <View style={[styles.hero, {minHeight: height, backgroundColor: placeholder.dark}]}>
+    <View style={[styles.hero, {minHeight: height, paddingTop, backgroundColor: placeholder.dark}]}>
       {cover ? (
         <Photo media={cover} label="Cover photo" style={StyleSheet.absoluteFill}>
           <Scrim topOpacity={0.5} bottomOpacity={0.9} />
@@ -40,8 +44,8 @@ const BookHero = ({monthKey, people, height}) => {
         <Text role="heading" aria-level={1} variant="title" color="white">
           {formatMonth(monthKey)}
         </Text>
-        <Text color="white" maxScale={1.4} numberOfLines={2}>
-          With {formatNameList(names, 4)}
+        <Text color="white" maxScale={1.4}>
+          With {formatFittedList(names)}
         </Text>
       </View>
       <View style={styles.sheetTop} />
@@ -51,7 +55,7 @@ const BookHero = ({monthKey, people, height}) => {
 
 const useStyles = createStylesHook(({colors}) => ({
   hero: {justifyContent: 'flex-end', marginHorizontal: -SPACING.lg, marginBottom: -SPACING.sm},
-  logo: {alignSelf: 'center', marginTop: 48, marginBottom: SPACING.lg},
+  logo: {alignSelf: 'center', marginTop: -SPACING.xl, marginBottom: SPACING.lg},
   titles: {paddingHorizontal: 20, paddingBottom: 14},
   // The overlap keeps the cover from showing as a hairline on fractional pixels.
   sheetTop: {

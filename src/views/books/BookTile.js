@@ -47,7 +47,7 @@ const BookTile = ({monthKey}) => {
           </Text>
         </View>
       </View>
-      <Text variant="caption" color="secondaryText">
+      <Text variant="caption" color="secondaryText" maxScale={1.6}>
         {caption}
       </Text>
     </Touchable>

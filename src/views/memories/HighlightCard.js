@@ -56,7 +56,7 @@ const HighlightCard = () => {
         <Text variant="overline" color="white" maxScale={1.4}>
           {formatHighlightLabel(moment, highlight.weekKey)}
         </Text>
-        <Text variant="figure" color="white">
+        <Text variant="figure" color="white" maxScale={1.2}>
           {formatMemoryTitle(moment, name)}
         </Text>
         {!photo && moment.note && (

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../assets/dimensions';
 import {MAX_POSTER_PHOTO_COUNT} from '../../domain/posters';
 import PhotoTile from '../books/PhotoTile';
+import Button from '../components/Button';
 import SectionLabel from '../components/SectionLabel';
 import {useToast} from '../hooks/useToast';
 
@@ -41,7 +42,19 @@ const PhotoPicker = ({photos, selectedIds, onChange}) => {
 
   return (
     <>
-      <SectionLabel>{`Photos · ${selectedIds.length} of ${MAX_POSTER_PHOTO_COUNT}`}</SectionLabel>
+      <View style={styles.header}>
+        <SectionLabel
+          style={styles.label}
+        >{`Photos · ${selectedIds.length} of ${MAX_POSTER_PHOTO_COUNT}`}</SectionLabel>
+        <Button
+          isCompact
+          variant="text"
+          title="Clear"
+          label="Clear photos"
+          isDisabled={selectedIds.length === 0}
+          onPress={() => onChange([])}
+        />
+      </View>
       <View style={styles.strip}>
         <FlashList
           horizontal
@@ -58,6 +71,8 @@ const PhotoPicker = ({photos, selectedIds, onChange}) => {
 };
 
 const styles = StyleSheet.create({
+  header: {flexDirection: 'row', alignItems: 'center', marginVertical: -SPACING.xs},
+  label: {flex: 1, marginTop: 0},
   strip: {height: TILE_SIZE, marginHorizontal: -SPACING.lg},
   content: {paddingLeft: SPACING.lg, paddingRight: SPACING.lg - 6},
   tile: {width: TILE_SIZE, marginRight: 6},

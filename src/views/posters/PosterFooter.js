@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {hasFooterText} from '../../domain/posters';
 import {countGraphemes} from '../../domain/text';
 import {listTotalStats} from '../books/listTotalStats';
-import {formatPosterList} from './formatPosterList';
+import {formatFittedList} from '../books/formatFittedList';
 import PosterText from './PosterText';
 
 // A longer note takes smaller type, so that 500 Latin characters fit whole.
@@ -58,7 +58,7 @@ const PosterFooter = ({content, color, ruleColor, align = 'left'}) => {
             style={styles.pin}
           />
           <PosterText variant="label" numberOfLines={2} style={styles.placeNames} {...textProps}>
-            {formatPosterList(placeNames)}
+            {formatFittedList(placeNames)}
           </PosterText>
         </View>
       )}

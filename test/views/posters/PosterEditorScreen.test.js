@@ -118,6 +118,32 @@ test('refuses a seventh photo until one is removed', async () => {
   expect(listPreviewImages()).toHaveLength(6);
 });
 
+test('clears the suggested photos to start a choice of one', async () => {
+  addMomentWithPhotos(7);
+  await openEditor();
+  await press('Clear photos');
+  await press(/^Photo 7/, 'checkbox');
+
+  expect(listPreviewImages()).toHaveLength(1);
+});
+
+test('waits for a photo to load again after its frame grew', async () => {
+  addMomentWithPhotos(1);
+  await openEditor();
+  const resizeFrame = size =>
+    fireEvent(listPreviewImages()[0], 'layout', {
+      nativeEvent: {layout: {width: size, height: size}},
+    });
+  resizeFrame(150);
+  await finishLoadingPhotos();
+  resizeFrame(470);
+  await press('Share');
+  expect(app.fakes.sharing.sharedItems).toEqual([]);
+  await finishLoadingPhotos();
+
+  expect(app.fakes.sharing.sharedItems).toHaveLength(1);
+});
+
 test('shows the chosen note', async () => {
   app.addMoment({connectionId, startAt: '2026-10-01T12:00Z', note: 'First swim'});
   app.addMoment({connectionId, note: 'Last swim'});

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {formatCount, formatMonth} from '../../../domain/format';
 import {hasFooterText} from '../../../domain/posters';
 import Landscape from '../../books/Landscape';
-import {formatPosterList} from '../formatPosterList';
+import {formatFittedList} from '../../books/formatFittedList';
 import PosterFooter from '../PosterFooter';
 import PosterPage from '../PosterPage';
 import PosterPhoto from '../PosterPhoto';
@@ -20,7 +20,7 @@ const formatSubtitle = ({stats, names}) => {
   if (names.length === 0) {
     return dayCount && `${dayCount} together`;
   }
-  return `${dayCount ? `${dayCount} with` : 'With'} ${formatPosterList(names)}`;
+  return `${dayCount ? `${dayCount} with` : 'With'} ${formatFittedList(names)}`;
 };
 
 /** A day holds one photo, and without stats a photo has no day. */

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {formatMonth} from '../../../domain/format';
 import Landscape from '../../books/Landscape';
-import {formatPosterList} from '../formatPosterList';
+import {formatFittedList} from '../../books/formatFittedList';
 import PosterFooter from '../PosterFooter';
 import {getFrameStyle} from '../posterLayout';
 import PosterPage from '../PosterPage';
@@ -37,7 +37,7 @@ const ClassicPoster = ({content}) => {
     <PosterPage color={COLORS.paper}>
       {names.length > 0 && (
         <PosterText variant="overline" color={COLORS.accent} numberOfLines={2}>
-          With {formatPosterList(names)}
+          With {formatFittedList(names)}
         </PosterText>
       )}
       <PosterText variant="title" color={COLORS.ink}>

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {formatMonth} from '../../../domain/format';
 import {hasFooterText} from '../../../domain/posters';
 import Landscape from '../../books/Landscape';
-import {formatPosterList} from '../formatPosterList';
+import {formatFittedList} from '../../books/formatFittedList';
 import PosterFooter from '../PosterFooter';
 import PosterPage from '../PosterPage';
 import PosterPhoto from '../PosterPhoto';
@@ -30,7 +30,7 @@ const CoverPoster = ({content}) => {
         </PosterText>
         <PosterText variant="overline" color={COLORS.ink} numberOfLines={3}>
           {formatMonth(monthKey, 'year')}
-          {names.length > 0 && ` · With ${formatPosterList(names)}`}
+          {names.length > 0 && ` · With ${formatFittedList(names)}`}
         </PosterText>
       </View>
       <View style={styles.thumbnails}>

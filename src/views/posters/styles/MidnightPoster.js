@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {formatMonth} from '../../../domain/format';
 import Landscape from '../../books/Landscape';
-import {formatPosterList} from '../formatPosterList';
+import {formatFittedList} from '../../books/formatFittedList';
 import PosterFooter from '../PosterFooter';
 import {getFrameStyle, POSTER_MARGIN, POSTER_WIDTH} from '../posterLayout';
 import PosterPage from '../PosterPage';
@@ -41,7 +41,7 @@ const MidnightPoster = ({content}) => {
     <PosterPage color={COLORS.sky} background={<StarField color={COLORS.gold} />}>
       {names.length > 0 && (
         <PosterText variant="overline" numberOfLines={2} {...textProps}>
-          With {formatPosterList(names)}
+          With {formatFittedList(names)}
         </PosterText>
       )}
       <PosterText variant="title" {...textProps}>

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {formatMonth} from '../../../domain/format';
 import Landscape from '../../books/Landscape';
-import {formatPosterList} from '../formatPosterList';
+import {formatFittedList} from '../../books/formatFittedList';
 import PosterFooter from '../PosterFooter';
 import PosterPage from '../PosterPage';
 import PosterPhoto from '../PosterPhoto';
@@ -39,7 +39,7 @@ const ScrapbookPoster = ({content}) => {
       </PosterText>
       <PosterText variant="lead" color={COLORS.ink} numberOfLines={2}>
         {formatMonth(monthKey, 'year')}
-        {names.length > 0 && `, with ${formatPosterList(names)}`}
+        {names.length > 0 && `, with ${formatFittedList(names)}`}
       </PosterText>
       <View style={styles.collage}>
         {FRAMES[photos.length || 2].map((frame, index) => (
