@@ -3,7 +3,7 @@ import {getDayIndex, getDayKey} from './time';
 import {getUnionDurationMs} from './totals';
 
 /** Returns `[key, moments]` pairs in order of first use. A moment joins each of its keys once. */
-const groupMoments = (moments, listKeys) => {
+const groupByKeys = (moments, listKeys) => {
   const groups = new Map();
   for (const moment of moments) {
     for (const key of listKeys(moment)) {
@@ -25,7 +25,7 @@ export const listMomentPhotos = moments =>
 /** Returns `{moments, durationMs, hasFavorite}` by the yyyy-mm-dd on which the moments started. */
 export const groupByDay = moments =>
   Object.fromEntries(
-    groupMoments(moments, moment => [getDayIndex(moment.startAt, moment.startOffsetMinutes)]).map(
+    groupByKeys(moments, moment => [getDayIndex(moment.startAt, moment.startOffsetMinutes)]).map(
       ([, dayMoments]) => [
         getDayKey(dayMoments[0].startAt, dayMoments[0].startOffsetMinutes),
         {
@@ -39,13 +39,13 @@ export const groupByDay = moments =>
 
 /** Returns `{placeId, moments}`, most visited first. Unnamed points share the null `placeId`. */
 export const groupByPlace = moments =>
-  groupMoments(moments, moment => moment.points.map(point => point.placeId))
+  groupByKeys(moments, moment => moment.points.map(point => point.placeId))
     .map(([placeId, placeMoments]) => ({placeId, moments: placeMoments}))
     .sort((first, second) => second.moments.length - first.moments.length);
 
 /** Returns `{connectionId, momentCount, durationMs}`, longest time first. */
 export const summarizePeople = moments =>
-  groupMoments(moments, moment => [moment.connectionId])
+  groupByKeys(moments, moment => [moment.connectionId])
     .map(([connectionId, personMoments]) => ({
       connectionId,
       momentCount: personMoments.length,
