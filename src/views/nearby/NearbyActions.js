@@ -12,9 +12,9 @@ import {requestFind} from '../../redux/finds/thunks';
 import Button from '../components/Button';
 import ButtonRow from '../components/ButtonRow';
 import Text from '../components/Text';
+import {useConnectionName} from '../hooks/useConnectionName';
 import DetectionBanner from './DetectionBanner';
 import {useSayHi} from './greetings/useSayHi';
-import {useConnectionName} from './useConnectionName';
 
 const getSayHiHint = ({canSayHi, isSending, waitMs}, name) => {
   if (isSending) {

@@ -6,9 +6,9 @@ import {selectRecentGreetings} from '../../redux/greetings/selectors';
 import Card from '../components/Card';
 import Icon from '../components/Icon';
 import Text from '../components/Text';
+import {useConnectionName} from '../hooks/useConnectionName';
 import {useNow} from '../hooks/useNow';
 import {useTimeFormat} from '../hooks/useTimeFormat';
-import {useConnectionName} from './useConnectionName';
 
 /** A card of the latest greetings in both directions. It renders nothing before the first. */
 const RecentGreetings = ({connectionId}) => {

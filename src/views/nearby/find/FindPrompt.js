@@ -6,7 +6,7 @@ import {selectUnansweredFind} from '../../../redux/finds/selectors';
 import {answerFind} from '../../../redux/finds/thunks';
 import ConnectionAvatar from '../../components/ConnectionAvatar';
 import Dialog from '../../components/Dialog';
-import {useConnectionName} from '../useConnectionName';
+import {useConnectionName} from '../../hooks/useConnectionName';
 import {describeFind} from './describeFind';
 import FindAnswerButtons from './FindAnswerButtons';
 import FindCountdown from './FindCountdown';

@@ -3,8 +3,8 @@ import {useSelector} from 'react-redux';
 import {selectFind} from '../../../redux/finds/selectors';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
+import {useConnectionName} from '../../hooks/useConnectionName';
 import DetectionBanner from '../DetectionBanner';
-import {useConnectionName} from '../useConnectionName';
 import FindFooter from './FindFooter';
 import FindStatus from './FindStatus';
 

@@ -4,8 +4,8 @@ import {formatCountdown} from '../../../domain/format';
 import {SECOND_MS} from '../../../domain/time';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
+import {useConnectionName} from '../../hooks/useConnectionName';
 import {useNow} from '../../hooks/useNow';
-import {useConnectionName} from '../useConnectionName';
 
 const RunningFindCard = ({find: {connectionId, state, expiresAt, isAwaitingUser}}) => {
   const navigation = useNavigation();

@@ -12,10 +12,10 @@ import ConnectionAvatar from '../../components/ConnectionAvatar';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import Text from '../../components/Text';
+import {useConnectionName} from '../../hooks/useConnectionName';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {useServices} from '../../hooks/useServices';
 import {createStylesHook} from '../../theme/createStylesHook';
-import {useConnectionName} from '../useConnectionName';
 import {useSayHi} from './useSayHi';
 
 const DISPLAY_DURATION_MS = 12 * SECOND_MS;

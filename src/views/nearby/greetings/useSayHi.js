@@ -7,9 +7,9 @@ import {
   selectSayHiWaitMs,
 } from '../../../redux/greetings/selectors';
 import {sayHi} from '../../../redux/greetings/thunks';
+import {useConnectionName} from '../../hooks/useConnectionName';
 import {useNow} from '../../hooks/useNow';
 import {useToast} from '../../hooks/useToast';
-import {useConnectionName} from '../useConnectionName';
 
 /** `sendHi` reports its result in a toast, so the user can leave the screen meanwhile. */
 export const useSayHi = connectionId => {
