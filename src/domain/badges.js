@@ -1,6 +1,6 @@
 import {isConnected} from './connections';
 import {getDurationMs, MIN_KEPT_DURATION_MS} from './moments';
-import {addMonths, DAY_MS, getMonthKey, HOUR_MS} from './time';
+import {DAY_MS, getMonthKey, HOUR_MS} from './time';
 
 export const FIRST_POSTER_BADGE_ID = 'firstPoster';
 
@@ -24,12 +24,13 @@ export const STYLE_UNLOCK_BADGE = CONNECTION_BADGES.find(badge => badge.id === '
 export const countsTowardBadges = moment =>
   moment.state === 'closed' || getDurationMs(moment) >= MIN_KEPT_DURATION_MS;
 
+const getMonthIndex = monthKey => Number(monthKey.slice(0, 4)) * 12 + Number(monthKey.slice(5));
+
 /** Summarizes one connection's moments in one month. They never overlap, so durations add up. */
 export const summarizeBadgeMonth = (monthMoments, monthKey) => {
   const moments = monthMoments.filter(countsTowardBadges);
   return {
-    monthKey,
-    previousMonthKey: addMonths(monthKey, -1),
+    monthIndex: getMonthIndex(monthKey),
     moments,
     durationMs: moments.reduce((sum, moment) => sum + getDurationMs(moment), 0),
   };
@@ -67,7 +68,7 @@ const findHourCountTime = ({months}, target) => {
 const listRunLengths = months => {
   let runLength = 0;
   return months.map((month, index) => {
-    runLength = months[index - 1]?.monthKey === month.previousMonthKey ? runLength + 1 : 1;
+    runLength = months[index - 1]?.monthIndex === month.monthIndex - 1 ? runLength + 1 : 1;
     return runLength;
   });
 };
@@ -77,7 +78,7 @@ const findConsecutiveMonthsTime = ({months}, target) =>
 
 // A run stays alive through the current month, in which there can still be a moment.
 const getCurrentRunLength = ({months, nowMs, offsetMinutes}) =>
-  months.at(-1)?.monthKey >= addMonths(getMonthKey(nowMs, offsetMinutes), -1)
+  months.at(-1)?.monthIndex >= getMonthIndex(getMonthKey(nowMs, offsetMinutes)) - 1
     ? listRunLengths(months).at(-1)
     : 0;
 

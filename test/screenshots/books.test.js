@@ -1,3 +1,4 @@
+import {badgesEarned} from '../../src/redux/badges/slice';
 import {captureScreen} from '../browser/harness/captureScreen';
 import {openPreview} from '../browser/harness/openPreview';
 
@@ -59,6 +60,18 @@ test('the year in review and Badges', async () => {
   await captureScreen(phoneA, 'year-review-scrolled');
   await phoneA.navigate('Badges');
   await captureScreen(phoneA, 'badges');
+});
+
+test('a new badge', async () => {
+  const {phoneA} = await openPreview({data: 'sample'});
+  const [connectionId] = Object.keys((await phoneA.getState()).connections);
+  await phoneA.navigate('Person', {connectionId});
+  await phoneA.getByText('See all').scrollIntoViewIfNeeded();
+  await phoneA.dispatch(
+    badgesEarned([{id: 'firstPoster', connectionId: null, earnedAt: 0, isNew: true}]),
+  );
+  await phoneA.getByText('New badge').waitFor();
+  await captureScreen(phoneA, 'badge-celebration');
 });
 
 test('the empty states', async () => {

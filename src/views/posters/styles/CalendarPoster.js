@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
 import {formatCount, formatMonth} from '../../../domain/format';
-import {hasFooterText} from '../../../domain/posters';
 import Landscape from '../../books/Landscape';
 import {formatFittedList} from '../../books/formatFittedList';
 import PosterFooter from '../PosterFooter';
@@ -30,14 +29,14 @@ const listDayPhotos = photos =>
   );
 
 const CalendarPoster = ({content}) => {
-  const {monthKey, photos, stats} = content;
+  const {monthKey, note, photos, stats} = content;
   const subtitle = formatSubtitle(content);
   const dayPhotos = photos.length > MAX_LARGE_PHOTO_COUNT ? listDayPhotos(photos) : [];
   const stripPhotos = photos.filter(photo => !dayPhotos.includes(photo));
   const isBlank = photos.length === 0 && stats === null;
   const isStripLarge = stripPhotos.length <= MAX_LARGE_PHOTO_COUNT;
-  // Above a footer, a full-width photo would be cropped to a sliver.
-  const isStripBeside = isStripLarge && hasFooterText(content);
+  // Above a note, a full-width photo would be cropped to a sliver.
+  const isStripBeside = isStripLarge && note !== null;
 
   return (
     <PosterPage color={COLORS.paper}>
@@ -80,7 +79,7 @@ const styles = StyleSheet.create({
   body: {flex: 1, gap: 12},
   row: {flexDirection: 'row'},
   strip: {flex: 2, gap: 5},
-  largeStrip: {flex: 3.5},
+  largeStrip: {flex: 4},
   picture: {flex: 1, overflow: 'hidden', borderRadius: 12},
 });
 

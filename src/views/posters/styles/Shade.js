@@ -1,7 +1,6 @@
-import {useId} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
+import VerticalGradient from '../../components/VerticalGradient';
 import {POSTER_MARGIN} from '../posterLayout';
 
 const FADE_HEIGHT = 110;
@@ -17,25 +16,15 @@ const STOPS = [
 ];
 
 /** Darkens a photo from the 'top' or 'bottom' `edge` to just past its parent, however tall. */
-const Shade = ({edge, color, opacity}) => {
-  const gradientId = useId();
-  const [y1, y2] = edge === 'top' ? [0, 1] : [1, 0];
-
-  return (
-    <View style={[styles.shade, {[edge]: -POSTER_MARGIN}]}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1={0} x2={0} y1={y1} y2={y2}>
-            {STOPS.map(([offset, share]) => (
-              <Stop key={offset} offset={offset} stopColor={color} stopOpacity={opacity * share} />
-            ))}
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
-  );
-};
+const Shade = ({edge, color, opacity}) => (
+  <View style={[styles.shade, {[edge]: -POSTER_MARGIN}]}>
+    <VerticalGradient
+      color={color}
+      stops={STOPS.map(([offset, share]) => [offset, opacity * share])}
+      isUpward={edge === 'bottom'}
+    />
+  </View>
+);
 
 const styles = StyleSheet.create({
   shade: {
