@@ -66,7 +66,12 @@ test('Appearance', async () => {
 test('the privacy page', async () => {
   const phone = await openSettings();
   await phone.pressButton('Your privacy');
-  for (const name of ['What is stored', 'What is sent', 'What a stranger can tell']) {
+  for (const name of [
+    'What is stored',
+    'What is sent',
+    'What your people can tell',
+    'What a stranger can tell',
+  ]) {
     await phone.getByRole('heading', name).waitFor();
   }
   await captureScreen(phone, 'privacy');

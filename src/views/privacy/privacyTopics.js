@@ -65,8 +65,8 @@ export const PRIVACY_TOPICS = [
     facts: [
       {
         icon: 'radar',
-        title: 'That a phone runs Nearkeep',
-        text: 'With special tools nearby, someone can tell that, and could recognize your phone again for up to 45 minutes. They can’t learn your name or read your moments.',
+        title: 'That your phone is there',
+        text: 'Someone nearby with special tools can see that it runs Nearkeep and signals to other phones, and could recognize it again for up to 45 minutes. They can’t learn your name or read your moments.',
       },
       {
         icon: 'swap-horizontal',
