@@ -1,7 +1,8 @@
-import {MINUTE_MS} from '../../src/domain/time';
+import {HOUR_MS, MINUTE_MS} from '../../src/domain/time';
 import {toggleFavorite} from '../../src/redux/moments/thunks';
 import {findItemIndex} from '../../src/redux/timeline/findItemIndex';
 import {
+  selectCompanionNames,
   selectMomentCountsByDay,
   selectOngoingItems,
   selectTimelineItems,
@@ -46,6 +47,36 @@ test('shows a group as one card, and only the chosen member under a filter', () 
   app.addMoment({id: 'joined', connectionId: dadId, startAt: '2026-10-10T18:10Z'});
   expect(listItems()[1].moments).toMatchObject([{id: 'evening'}, {id: 'joined'}]);
   expect(listItems(dadId)[1].moments).toMatchObject([{id: 'joined'}]);
+});
+
+describe('a group across the last midnight of a month', () => {
+  const addPartyMoment = (id, connectionId, startAt) =>
+    app.addMoment({id, connectionId, startAt, durationMs: 3 * HOUR_MS});
+
+  beforeEach(() => {
+    addPartyMoment('party', mayaId, '2026-08-31T23:30Z');
+    addPartyMoment('joined', dadId, '2026-09-01T00:10Z');
+  });
+
+  test('is one card in the month in which it started', () => {
+    const items = listItems(null, 3).slice(4);
+    expect(items.map(item => item.key)).toEqual(['2026-08', 'party', 'august']);
+    expect(items[1].moments).toMatchObject([{id: 'party'}, {id: 'joined'}]);
+  });
+
+  test('leaves the later moment in its own month under a filter', () => {
+    expect(listKeys(dadId)).toEqual(['2026-10', 'morning', '2026-09', 'joined']);
+  });
+
+  test('names the companions in both directions', () => {
+    expect(selectCompanionNames(app.getState(), 'party')).toEqual({joined: 'Dad'});
+    expect(selectCompanionNames(app.getState(), 'joined')).toEqual({party: 'Maya'});
+  });
+
+  test('leaves out a moment that overlaps less than half', async () => {
+    addPartyMoment('late', await app.addConnection('Priya'), '2026-09-01T02:20Z');
+    expect(listKeys(null, 3).slice(4)).toEqual(['2026-09', 'late', '2026-08', 'party', 'august']);
+  });
 });
 
 test('lists an open moment as ongoing and keeps the identity of every other item', async () => {

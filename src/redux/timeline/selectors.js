@@ -12,6 +12,7 @@ import {
   selectMonths,
 } from '../moments/selectors';
 import {selectCurrentMoments} from '../presence/selectors';
+import {listMonthGroups} from './listMonthGroups';
 
 /** The number of months that Timeline loads at a time. */
 export const PAGE_MONTH_COUNT = 2;
@@ -28,8 +29,12 @@ const getCardItem = weakMapMemoize((isFirstOfDay, ...moments) => ({
   moments,
 }));
 
-const listMonthItems = weakMapMemoize((moments, monthKey) => {
-  const groups = groupMoments(moments.filter(moment => moment.state === 'closed')).reverse();
+const listClosedMoments = weakMapMemoize(moments =>
+  moments.filter(moment => moment.state === 'closed'),
+);
+
+const listMonthItems = weakMapMemoize((monthGroups, monthKey) => {
+  const groups = [...monthGroups].reverse();
   const cardItems = groups.map((group, index) => {
     const isFirstOfDay =
       index === 0 || getStartDayIndex(group[0]) !== getStartDayIndex(groups[index - 1][0]);
@@ -44,8 +49,17 @@ export const selectTimelineItems = createSelector(
     (state, connectionId) => selectMonths(state, connectionId),
     (state, connectionId, monthCount = PAGE_MONTH_COUNT) => monthCount,
   ],
-  (months, monthCount) =>
-    months.slice(0, monthCount).flatMap(month => listMonthItems(month.moments, month.monthKey)),
+  (months, monthCount) => {
+    // A group of the next older month can include moments of the last loaded one.
+    const closedMonths = months
+      .slice(0, monthCount + 1)
+      .map(month => listClosedMoments(month.moments));
+    return months
+      .slice(0, monthCount)
+      .flatMap(({monthKey}, index) =>
+        listMonthItems(listMonthGroups(closedMonths, index), monthKey),
+      );
+  },
 );
 
 /** The months that have a moment with one person or, without an id, anyone. Newest first. */
@@ -69,13 +83,18 @@ export const selectMomentNames = (state, moments) =>
     return connection ? getConnectionName(connection) : [];
   });
 
-const getMonthGroups = weakMapMemoize(groupMoments);
+const selectGroup = (state, moment) => {
+  const months = selectMonths(state).map(month => month.moments);
+  const index = months.indexOf(selectMonthMoments(state, getMomentMonthKey(moment)));
+  const findGroup = monthIndex =>
+    listMonthGroups(months, monthIndex).find(group => group.includes(moment));
+  return findGroup(index) ?? findGroup(index + 1);
+};
 
 /** The names of the other people in a moment's group, by the id of their moment. */
 export const selectCompanionNames = (state, momentId) => {
   const moment = selectMoment(state, momentId);
-  const groups = moment ? getMonthGroups(selectMonthMoments(state, getMomentMonthKey(moment))) : [];
-  const group = groups.find(members => members.includes(moment)) ?? [];
+  const group = (moment && selectGroup(state, moment)) ?? [];
   return Object.fromEntries(
     group
       .filter(member => member.connectionId !== moment.connectionId)
