@@ -7,6 +7,7 @@ import {createTicker} from '../hooks/createTicker';
 import {TickerContext} from '../hooks/useNow';
 import {ReducedMotionContext} from '../hooks/useReducedMotion';
 import {ServicesContext} from '../hooks/useServices';
+import ModalQueueProvider from '../components/ModalQueueProvider';
 import ThemeProvider from '../theme/ThemeProvider';
 
 const AppProviders = ({app: {store, services}, children}) => {
@@ -30,7 +31,9 @@ const AppProviders = ({app: {store, services}, children}) => {
         <TickerContext value={ticker}>
           <ReducedMotionContext value={isMotionReduced}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <ThemeProvider>{children}</ThemeProvider>
+              <ThemeProvider>
+                <ModalQueueProvider>{children}</ModalQueueProvider>
+              </ThemeProvider>
             </SafeAreaProvider>
           </ReducedMotionContext>
         </TickerContext>
