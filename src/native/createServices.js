@@ -47,7 +47,7 @@ export const createServices = () => {
     notifier: createNotifier({platform, crypto, notificationEvents}),
     permissions,
     authenticator: createAuthenticator(),
-    sharing: createSharing(),
+    sharing: createSharing({platform}),
     documentPicker: createDocumentPicker({fileStore, crypto}),
     links: {canOpenUrl: url => Linking.canOpenURL(url), openUrl: url => Linking.openURL(url)},
     QrScanner,
