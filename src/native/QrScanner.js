@@ -5,6 +5,8 @@ import {CodedError} from '../domain/CodedError';
 const CODE_TYPES = ['qr'];
 
 const QrScanner = ({isActive, onCode, onError, style}) => {
+  // Android's device list is empty until CameraX has started, and the library reads it once, at
+  // import. Metro's inline requires defer that import to this call.
   const device = useCameraDevice('back');
   const codeScanner = useCodeScanner({
     codeTypes: CODE_TYPES,

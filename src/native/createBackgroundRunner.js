@@ -76,7 +76,7 @@ export const createBackgroundRunner = ({platform, clock, permissions, notificati
     if (isRunning) {
       return;
     }
-    // From Android 14, a connectedDevice service without this permission crashes the app.
+    // Without this permission, the service would hold its wake lock and detect nobody.
     if ((await permissions.check('bluetooth')) !== 'granted') {
       throw new Error('The foreground service requires the bluetooth permission');
     }

@@ -52,6 +52,16 @@ test.each([24, 28, 29, 30, 31, 36])('the manifest declares what API %i requests'
   );
 });
 
+test('the foreground service meets its prerequisite without a revocable permission', () => {
+  expect(listDeclaredAndroidPermissions(34)).toContain('android.permission.CHANGE_NETWORK_STATE');
+});
+
+test('the iOS app disables the HTTP cache', () => {
+  expect(readProjectFile('ios/Nearkeep/AppDelegate.swift')).toContain(
+    'URLCache.shared = URLCache(memoryCapacity: 0, diskCapacity: 0)',
+  );
+});
+
 test.each(listRequestedPermissions(IOS))('the iOS project declares %s', permission => {
   const [handlerName, usageKey] = IOS_DECLARATIONS[permission];
   expect(readProjectFile('ios/Podfile')).toContain(`'${handlerName}'`);
