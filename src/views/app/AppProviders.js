@@ -3,11 +3,11 @@ import {AccessibilityInfo} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 
+import ModalQueueProvider from '../components/ModalQueueProvider';
 import {createTicker} from '../hooks/createTicker';
 import {TickerContext} from '../hooks/useNow';
 import {ReducedMotionContext} from '../hooks/useReducedMotion';
 import {ServicesContext} from '../hooks/useServices';
-import ModalQueueProvider from '../components/ModalQueueProvider';
 import ThemeProvider from '../theme/ThemeProvider';
 
 const AppProviders = ({app: {store, services}, children}) => {

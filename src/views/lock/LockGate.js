@@ -7,8 +7,8 @@ import AppSwitcherCover from './AppSwitcherCover';
 import LockScreen from './LockScreen';
 
 /**
- * No screen is mounted before the first unlock. From then on the navigator stays mounted and hides
- * itself while locked, which keeps the user's position and drafts.
+ * No screen is mounted before the first unlock. From then on the navigator stays mounted, which
+ * keeps the user's position, drafts and running tasks, and conceals its content while locked.
  */
 const LockGate = () => {
   const isLocked = useSelector(selectIsLocked);

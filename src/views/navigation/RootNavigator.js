@@ -6,6 +6,7 @@ import {useSelector} from 'react-redux';
 
 import {selectIsLocked} from '../../redux/lock/selectors';
 import Toast from '../components/Toast';
+import {ConcealedContext} from '../hooks/useIsConcealed';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import AppOverlays from './AppOverlays';
 import {selectRoutes} from './routes';
@@ -41,22 +42,24 @@ const RootNavigator = () => {
         aria-hidden={isLocked}
         style={[styles.fill, isLocked && styles.hidden]}
       >
-        <Stack.Navigator
-          screenOptions={{
-            headerShown: false,
-            cardStyle: styles.fill,
-            ...(isMotionReduced && INSTANT_TRANSITION),
-          }}
-        >
-          {Object.entries(routes).map(([name, component]) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={component}
-              getId={name === 'Tabs' ? undefined : getRouteId}
-            />
-          ))}
-        </Stack.Navigator>
+        <ConcealedContext value={isLocked}>
+          <Stack.Navigator
+            screenOptions={{
+              headerShown: false,
+              cardStyle: styles.fill,
+              ...(isMotionReduced && INSTANT_TRANSITION),
+            }}
+          >
+            {Object.entries(routes).map(([name, component]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component}
+                getId={name === 'Tabs' ? undefined : getRouteId}
+              />
+            ))}
+          </Stack.Navigator>
+        </ConcealedContext>
         <Toast />
       </View>
       <AppOverlays />
