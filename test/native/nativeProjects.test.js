@@ -56,6 +56,13 @@ test('the foreground service meets its prerequisite without a revocable permissi
   expect(listDeclaredAndroidPermissions(34)).toContain('android.permission.CHANGE_NETWORK_STATE');
 });
 
+test('the iOS project declares and compiles a scene delegate', () => {
+  expect(infoPlist).toContain('<string>$(PRODUCT_MODULE_NAME).SceneDelegate</string>');
+  expect(readProjectFile('ios/Nearkeep.xcodeproj/project.pbxproj')).toContain(
+    '/* SceneDelegate.swift in Sources */,',
+  );
+});
+
 test('the iOS app disables the HTTP cache', () => {
   expect(readProjectFile('ios/Nearkeep/AppDelegate.swift')).toContain(
     'URLCache.shared = URLCache(memoryCapacity: 0, diskCapacity: 0)',
