@@ -4,10 +4,11 @@ import {CodedError} from '../domain/CodedError';
 import {sumByteCounts} from './chunks';
 
 const MAX_STATE_BYTE_COUNT = 256 * 1024 * 1024;
+const MIN_TIME_MS = Date.UTC(1000, 0, 1);
 const MAX_TIME_MS = Date.UTC(9999, 0, 1);
 
 export const idSchema = z.string().regex(/^[a-z\d][a-z\d-]{0,63}$/i);
-export const timeSchema = z.number().min(0).max(MAX_TIME_MS);
+export const timeSchema = z.number().min(MIN_TIME_MS).max(MAX_TIME_MS);
 export const monthKeySchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 const countSchema = z.int().min(0);
 
