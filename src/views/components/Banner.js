@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../assets/dimensions';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useAsyncAction} from '../hooks/useAsyncAction';
 import {useTheme} from '../theme/useTheme';
 import Icon from './Icon';
@@ -22,6 +23,8 @@ const Banner = ({
   const {colors} = useTheme();
   const [runAction] = useAsyncAction(onAction);
   const color = tone === 'primary' ? 'onPrimaryContainer' : tone;
+  const isError = tone === 'error';
+  useAnnouncement(isError && [title, message].filter(Boolean).join('. '));
 
   return (
     <View style={[styles.banner, {backgroundColor: colors[`${tone}Container`]}, style]}>
@@ -29,8 +32,8 @@ const Banner = ({
       <View style={styles.content}>
         <View
           accessible
-          role={tone === 'error' ? 'alert' : 'status'}
-          aria-live="polite"
+          role={isError ? 'alert' : 'status'}
+          aria-live={isError ? undefined : 'polite'}
           style={styles.text}
         >
           {Boolean(title) && (

@@ -3,7 +3,7 @@ import {useWindowDimensions, View} from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
 
 import {RADII, SPACING} from '../../assets/dimensions';
-import {useIsLocked} from '../hooks/useIsLocked';
+import {useIsModalShown} from '../hooks/useIsModalShown';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {createStylesHook} from '../theme/createStylesHook';
 import IconButton from './IconButton';
@@ -17,9 +17,8 @@ const BottomSheet = ({isVisible, title, subtitle, footer, onClose, children}) =>
   const styles = useStyles();
   const sheetRef = useRef(null);
   const isMotionReduced = useReducedMotion();
-  const isLocked = useIsLocked();
   const {height: windowHeight} = useWindowDimensions();
-  const isShown = isVisible && !isLocked;
+  const isShown = useIsModalShown(isVisible);
 
   useEffect(() => {
     if (isShown) {

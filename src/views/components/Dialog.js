@@ -2,7 +2,7 @@ import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} fr
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {RADII, SPACING} from '../../assets/dimensions';
-import {useIsLocked} from '../hooks/useIsLocked';
+import {useIsModalShown} from '../hooks/useIsModalShown';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {createStylesHook} from '../theme/createStylesHook';
 import IconTile from './IconTile';
@@ -23,8 +23,8 @@ const Dialog = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const isLocked = useIsLocked();
-  if (!isVisible || isLocked) {
+  const isShown = useIsModalShown(isVisible);
+  if (!isShown) {
     return null;
   }
   const tileProps = isDestructive && {color: 'error', backgroundColor: 'errorContainer'};

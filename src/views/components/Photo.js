@@ -19,6 +19,8 @@ const Photo = ({media, label, resizeMode = 'cover', onLoadEnd, style, children})
         <Icon name="image-off-outline" color="neutral" label={label && `${label}, missing`} />
       ) : (
         <Image
+          // A recycled Image would show its previous photo until this one has loaded.
+          key={uri}
           source={{uri}}
           alt={label}
           accessibilityLabel={label}

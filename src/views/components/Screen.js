@@ -21,7 +21,6 @@ const Screen = ({
   headerBackground,
   isScrollable = true,
   footer,
-  contentStyle,
   children,
   ...headerProps
 }) => {
@@ -29,29 +28,35 @@ const Screen = ({
   const insets = useSafeAreaInsets();
   const scrollProps = useFocusedInputScroll();
   const bottomInset = headerProps.isTab ? 0 : insets.bottom;
+  // Scrolling content runs under the home indicator, and anything else ends above it.
+  const scrollInset = isScrollable && !footer ? bottomInset : 0;
+  const sheetInset = bottomInset - scrollInset;
 
   return (
     <View style={styles.screen}>
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={-bottomInset}
+        keyboardVerticalOffset={-sheetInset}
         style={styles.fill}
       >
         <Header background={headerBackground} {...headerProps}>
           {header}
         </Header>
-        <View style={[styles.sheet, {paddingBottom: bottomInset}]}>
+        <View style={[styles.sheet, {paddingBottom: sheetInset}]}>
           <WriteFailureNotice />
           {isScrollable ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.scrollContent, contentStyle]}
+              contentContainerStyle={[
+                styles.scrollContent,
+                {paddingBottom: SPACING.lg + scrollInset},
+              ]}
               {...scrollProps}
             >
               {children}
             </ScrollView>
           ) : (
-            <View style={[styles.fill, contentStyle]}>{children}</View>
+            <View style={styles.fill}>{children}</View>
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>

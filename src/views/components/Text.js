@@ -3,13 +3,25 @@ import {Text as NativeText} from 'react-native';
 import {useTextStyle} from '../hooks/useTextStyle';
 import {useTheme} from '../theme/useTheme';
 
-/** `variant` is a key of TEXT_VARIANTS and `color` a palette key. */
-const Text = ({variant = 'body', color = 'text', align, maxScale, style, ...textProps}) => {
+/**
+ * `variant` is a key of TEXT_VARIANTS and `color` a palette key. It accepts `aria-live`, which
+ * React Native maps on a View but not on a Text.
+ */
+const Text = ({
+  variant = 'body',
+  color = 'text',
+  align,
+  maxScale,
+  style,
+  'aria-live': liveRegion,
+  ...textProps
+}) => {
   const {colors} = useTheme();
   const {font, maxFontSizeMultiplier} = useTextStyle(variant, maxScale);
 
   return (
     <NativeText
+      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[font, {color: colors[color], textAlign: align}, style]}
       {...textProps}

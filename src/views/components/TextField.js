@@ -3,6 +3,7 @@ import {TextInput, View} from 'react-native';
 
 import {CONTROL_HEIGHT, RADII, SPACING} from '../../assets/dimensions';
 import {countGraphemes, exceedsLength} from '../../domain/text';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useTextStyle} from '../hooks/useTextStyle';
 import {createStylesHook} from '../theme/createStylesHook';
 import {useTheme} from '../theme/useTheme';
@@ -32,13 +33,16 @@ const TextField = ({
   const {colors, isDark} = useTheme();
   const {font, maxFontSizeMultiplier} = useTextStyle('body');
   const [isFocused, setIsFocused] = useState(false);
-  const [isEditRefused, setIsEditRefused] = useState(false);
-  const errorText = isEditRefused ? `Up to ${maxGraphemeCount} characters fit here.` : error;
+  // The text at the last refused edit, so that a new `value` from the parent ends the message.
+  const [valueAtRefusal, setValueAtRefusal] = useState(null);
+  const errorText =
+    valueAtRefusal === value ? `Up to ${maxGraphemeCount} characters fit here.` : error;
   const hasCounter = maxGraphemeCount !== undefined;
+  useAnnouncement(errorText);
 
   const changeText = text => {
     const isTooLong = hasCounter && exceedsLength(text, maxGraphemeCount);
-    setIsEditRefused(isTooLong);
+    setValueAtRefusal(isTooLong ? value : null);
     if (!isTooLong) {
       onChangeText(text);
     }
@@ -63,6 +67,7 @@ const TextField = ({
           }}
           onBlur={event => {
             setIsFocused(false);
+            setValueAtRefusal(null);
             onBlur?.(event);
           }}
           keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -82,7 +87,6 @@ const TextField = ({
         <View style={styles.footer}>
           <Text
             role={errorText ? 'alert' : undefined}
-            aria-live="polite"
             variant="caption"
             color={errorText ? 'error' : 'secondaryText'}
             style={styles.message}

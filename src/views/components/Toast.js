@@ -6,6 +6,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {RADII, SPACING} from '../../assets/dimensions';
 import {toastDismissed} from '../../redux/session/slice';
 import {useIsLocked} from '../hooks/useIsLocked';
+import {useKeyboardHeight} from '../hooks/useKeyboardHeight';
 import {useServices} from '../hooks/useServices';
 import {createStylesHook} from '../theme/createStylesHook';
 import Text from './Text';
@@ -21,6 +22,7 @@ const Toast = () => {
   const styles = useStyles();
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const {clock} = useServices();
   const isLocked = useIsLocked();
   // A toast can name a person, and a screen reader announces it even when it is hidden.
@@ -39,7 +41,7 @@ const Toast = () => {
   }
 
   return (
-    <View style={[styles.frame, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
+    <View style={[styles.frame, {bottom: insets.bottom + keyboardHeight + BOTTOM_OFFSET}]}>
       <Text role="status" variant="label" color="background" align="center" style={styles.toast}>
         {toast.message}
       </Text>

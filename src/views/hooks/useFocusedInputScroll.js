@@ -1,6 +1,8 @@
 import {useCallback, useEffect, useRef} from 'react';
 import {Keyboard, TextInput} from 'react-native';
 
+import {useModalQueue} from './useModalQueue';
+
 // Leaves room for the error and counter line below a field.
 const INPUT_MARGIN = 48;
 
@@ -9,9 +11,12 @@ export const useFocusedInputScroll = () => {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
   const viewportHeightRef = useRef(0);
+  const [modalIds] = useModalQueue();
+  const isModalOpen = modalIds.length > 0;
 
   const revealFocusedInput = useCallback(() => {
-    if (!Keyboard.isVisible() || !contentRef.current) {
+    // An input in a Modal is a descendant too, but is measured from the top of its Modal.
+    if (isModalOpen || !Keyboard.isVisible() || !contentRef.current) {
       return;
     }
     const scrollToInput = (x, y, width, height) =>
@@ -20,7 +25,7 @@ export const useFocusedInputScroll = () => {
       });
     // The measurement fails, and nothing scrolls, for an input outside this ScrollView.
     TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, scrollToInput);
-  }, []);
+  }, [isModalOpen]);
 
   // iOS resizes the view before keyboardDidShow, and Android after it.
   useEffect(() => {

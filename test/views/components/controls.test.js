@@ -1,8 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
 
+import Banner from '../../../src/views/components/Banner';
 import Button from '../../../src/views/components/Button';
 import Photo from '../../../src/views/components/Photo';
+import Text from '../../../src/views/components/Text';
 import TextField from '../../../src/views/components/TextField';
 import {createPhotoRow} from '../../factories/createClosedMoment';
 import {createTestApp} from '../../factories/createTestApp';
@@ -47,6 +50,31 @@ test('TextField refuses an edit beyond maxGraphemeCount and keeps the text', asy
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('abc');
   expect(screen.getByRole('alert')).toHaveTextContent('Up to 3 characters fit here.');
+});
+
+test('TextField removes the refusal when the parent replaces the text', async () => {
+  const renderField = value => <TextField label="Note" value={value} maxGraphemeCount={3} />;
+  await renderComponent(await createTestApp(), renderField('abc'));
+  typeText('Note', 'abcd');
+  screen.rerender(renderField(''));
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test.each([
+  ['TextField', <TextField key="field" label="Name" value="" error="Type a name first." />],
+  ['Banner', <Banner key="banner" tone="error" icon="alert" message="Type a name first." />],
+])('%s announces its error to a screen reader', async (name, element) => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await renderComponent(await createTestApp(), element);
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Type a name first.']]);
+});
+
+test('Text passes aria-live as the prop that Android reads', async () => {
+  await renderComponent(await createTestApp(), <Text aria-live="polite">2 moments</Text>);
+
+  expect(screen.getByText('2 moments')).toHaveProp('accessibilityLiveRegion', 'polite');
 });
 
 test('Photo shows a placeholder when its file fails to load', async () => {

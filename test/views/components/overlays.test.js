@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {useState} from 'react';
 
 import BottomSheet from '../../../src/views/components/BottomSheet';
 import Dialog from '../../../src/views/components/Dialog';
@@ -46,4 +47,26 @@ test('BottomSheet calls onClose from its close button', async () => {
   await press('Close');
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a second modal waits until the first one has closed', async () => {
+  const Overlays = () => {
+    const [isSheetVisible, setIsSheetVisible] = useState(true);
+    return (
+      <>
+        <BottomSheet
+          isVisible={isSheetVisible}
+          title="Name place"
+          onClose={() => setIsSheetVisible(false)}
+        />
+        <Dialog isVisible title="Maya wants to find you" />
+      </>
+    );
+  };
+  useIsLocked.mockReturnValue(false);
+  await renderComponent(await createTestApp(), <Overlays />);
+  expect(screen.queryByText('Maya wants to find you')).toBeNull();
+
+  await press('Close');
+  expect(screen.getByText('Maya wants to find you')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import * as groups from '../../../src/domain/groups';
 import {MINUTE_MS} from '../../../src/domain/time';
+import {routeRequested} from '../../../src/redux/session/slice';
 import {createTestApp} from '../../factories/createTestApp';
 import {advanceTime, applyChange, press, renderApp, typeText} from '../renderApp';
 
@@ -76,6 +77,15 @@ test('deletes the moment only after confirmation, and returns to Timeline', asyn
   await press('Delete');
   expect(app.listMoments()).toEqual([]);
   expect(screen.getByText('No moments yet')).toBeOnTheScreen();
+});
+
+test('hides its delete dialog when a notification opens another moment', async () => {
+  const {id: momentId} = app.addMoment({connectionId, startAt: '2026-10-09T12:00Z'});
+  await openMoment();
+  await press('Delete moment');
+  await applyChange(app, () => app.dispatch(routeRequested({name: 'Moment', params: {momentId}})));
+  expect(screen.queryByText('Delete this moment?', {includeHiddenElements: true})).toBeNull();
+  expect(app.getState().session.viewedMomentId).toBe(momentId);
 });
 
 test('explains a moment that no longer exists', async () => {

@@ -82,6 +82,22 @@ test('leads from a group card with every note to one person’s moment', async (
   expect(screen.getByRole('heading', {name: '1 h with Dad'})).toBeOnTheScreen();
 });
 
+test('marks the ongoing moments of a group on its screen', async () => {
+  app.sightPeer(mayaId);
+  app.sightPeer(dadId);
+  await renderApp(app);
+  await press(/Maya and Dad/);
+  expect(screen.getAllByText('Together now')).toHaveLength(2);
+});
+
+test('offers a calendar day that is after today and has a moment', async () => {
+  app.addMoment({connectionId: mayaId, startAt: '2026-10-17T08:00Z', offsetMinutes: 16 * 60});
+  await renderApp(app);
+  await press('Calendar');
+  expect(screen.getByRole('button', {name: /October 18/})).toBeEnabled();
+  expect(screen.getByRole('button', {name: /October 19/})).toBeDisabled();
+});
+
 describe('rendering', () => {
   // Every card calls getGroupSpan once in each render.
   const listRenderedMomentIds = async change => {

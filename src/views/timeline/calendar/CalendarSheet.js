@@ -23,7 +23,7 @@ const CalendarSheet = ({connectionId, onSelect, onClose}) => {
   };
 
   const getDayProps = dayKey => ({
-    mark: countsByDay[dayKey] ? 'soft' : 'none',
+    ...(countsByDay[dayKey] && {mark: 'soft', isDisabled: false}),
     description: formatCount(countsByDay[dayKey] ?? 0, 'moment'),
     onPress: selectDay,
   });

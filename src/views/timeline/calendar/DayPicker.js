@@ -27,7 +27,8 @@ const DayPicker = ({monthKey, firstMonthKey, markedMonthKeys = [], onMonthChange
   const [viewName, setViewName] = useState('days');
   const view = VIEWS[viewName];
   const todayKey = getDayKey(nowMs, clock.getUtcOffsetMinutes(nowMs));
-  const lastMonthKey = todayKey.slice(0, 7);
+  // After a flight westward, a moment's stored day can be later than today.
+  const lastMonthKey = [todayKey.slice(0, 7), ...markedMonthKeys].sort().at(-1);
   const title = formatMonth(monthKey, view.titleStyle);
 
   // The middle one of three sorted keys is `key`, limited to the range of the other two.

@@ -13,6 +13,7 @@ import HighlightedText from './HighlightedText';
 import ManualPill from './ManualPill';
 import MarkIcons from './MarkIcons';
 import Thumbnails from './Thumbnails';
+import TogetherNowPill from './TogetherNowPill';
 import {useMomentGroup} from './useMomentGroup';
 
 // How each variant shortens a note, and the note's maximum line count.
@@ -35,6 +36,7 @@ const MomentCard = ({moments, variant = 'row', terms, placeNames = [], style}) =
   const photos = moments.flatMap(listPhotos);
   const notes = moments.flatMap(({note}) => (note === null ? [] : formatNote(note, terms)));
   const isManual = moments.every(moment => moment.isManual);
+  const isOpen = moments.some(moment => moment.state === 'open');
 
   return (
     <Card accessibilityHint={date} onPress={openDetail} style={[styles.card, style]}>
@@ -70,6 +72,7 @@ const MomentCard = ({moments, variant = 'row', terms, placeNames = [], style}) =
         />
       )}
       {photos.length > 0 && <Thumbnails photos={photos} isExpanded={variant === 'expanded'} />}
+      {isOpen && <TogetherNowPill style={styles.tag} />}
       {isManual && <ManualPill style={styles.tag} />}
     </Card>
   );

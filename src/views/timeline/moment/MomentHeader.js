@@ -7,9 +7,9 @@ import ConnectionAvatar from '../../components/ConnectionAvatar';
 import Text from '../../components/Text';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useIsTextCramped} from '../../hooks/useIsTextCramped';
+import {useKeyboardHeight} from '../../hooks/useKeyboardHeight';
 import ManualPill from '../cards/ManualPill';
 import TogetherNowPill from '../cards/TogetherNowPill';
-import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 import {useMomentTitles} from './useMomentTitles';
 
 const MomentHeader = ({momentId}) => {
@@ -17,7 +17,7 @@ const MomentHeader = ({momentId}) => {
   const {title, subtitle} = useMomentTitles([moment]);
   const isTextCramped = useIsTextCramped();
   const isShortWindow = useIsShortWindow();
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardHeight() > 0;
   // The header and the keyboard together would cover the note field.
   if (isKeyboardVisible && isShortWindow) {
     return null;
@@ -26,10 +26,20 @@ const MomentHeader = ({momentId}) => {
   return (
     <View style={styles.header}>
       {!isTextCramped && (
-        <ConnectionAvatar connectionId={moment.connectionId} size={56} ring="header" />
+        <ConnectionAvatar
+          connectionId={moment.connectionId}
+          size={isShortWindow ? 44 : 56}
+          ring="header"
+        />
       )}
       <View style={styles.text}>
-        <Text role="heading" aria-level={1} variant="figure" color="onHeader" maxScale={1.15}>
+        <Text
+          role="heading"
+          aria-level={1}
+          variant={isShortWindow ? 'heading' : 'figure'}
+          color="onHeader"
+          maxScale={1.15}
+        >
           {title}
         </Text>
         <Text variant="caption" color="onHeader" maxScale={1.4}>

@@ -8,5 +8,7 @@ const subscribeToKeyboard = listener => {
   return () => subscriptions.forEach(subscription => subscription.remove());
 };
 
-export const useIsKeyboardVisible = () =>
-  useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+const getKeyboardHeight = () => (Keyboard.isVisible() ? Keyboard.metrics().height : 0);
+
+/** Returns 0 while the keyboard is hidden. */
+export const useKeyboardHeight = () => useSyncExternalStore(subscribeToKeyboard, getKeyboardHeight);
