@@ -3,7 +3,7 @@ import {momentSaved} from '../../src/redux/moments/slice';
 import {settingsChanged} from '../../src/redux/settings/slice';
 import {captureScreen} from '../browser/harness/captureScreen';
 import {openPreview} from '../browser/harness/openPreview';
-import {createClipRow} from '../factories/createClosedMoment';
+import {createClipRow, createPhotoRow} from '../factories/createClosedMoment';
 import {createJpeg} from '../factories/createImageBytes';
 
 const openSampleMoment = async (isMatch, options) => {
@@ -94,6 +94,18 @@ test('failures', async () => {
   await phoneA.pressButton('Add where I am now');
   await scrollTo(phoneA.getByText(/^Location is turned off/));
   await captureScreen(phoneA, 'media-location-off');
+});
+
+test('a refused permission and a missing photo', async () => {
+  const {phoneA, moment} = await openSampleMoment(isEmpty);
+  await phoneA.setPermission('microphone', 'blocked');
+  await phoneA.pressButton('Record a clip');
+  await phoneA.getByText('The microphone isn’t allowed').waitFor();
+  await captureScreen(phoneA, 'media-permission-refused');
+
+  await phoneA.pressButton('Not now');
+  await phoneA.dispatch(momentSaved({moment: {...moment, media: [createPhotoRow()]}}));
+  await captureScreen(phoneA, 'media-missing-photo');
 });
 
 test('limits and a missing clip', async () => {

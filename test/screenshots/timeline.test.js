@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '../../src/domain/time';
 import {connectionChanged} from '../../src/redux/connections/slice';
 import {momentSaved} from '../../src/redux/moments/slice';
+import {writeFailureChanged} from '../../src/redux/session/slice';
 import {settingsChanged} from '../../src/redux/settings/slice';
 import {captureScreen} from '../browser/harness/captureScreen';
 import {openPreview} from '../browser/harness/openPreview';
@@ -61,6 +62,17 @@ test('a group and one of its moments', async () => {
 
   await phoneA.pressButton('Delete moment');
   await captureScreen(phoneA, 'moment-delete');
+});
+
+test('a person filter, a failed write and a note at its limit', async () => {
+  const {phoneA} = await openPreview({data: 'sample'});
+  await phoneA.getByRole('radio', 'Dad').click();
+  await captureScreen(phoneA, 'timeline-filtered');
+
+  await phoneA.getByRole('button', /^Dad/).first().click();
+  await phoneA.getByRole('textbox', {name: 'Note', exact: true}).fill('a'.repeat(501));
+  await phoneA.dispatch(writeFailureChanged(true));
+  await captureScreen(phoneA, 'moment-errors');
 });
 
 test('Search', async () => {

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../assets/dimensions';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useAsyncAction} from '../hooks/useAsyncAction';
+import {useIsTextCramped} from '../hooks/useIsTextCramped';
 import {useTheme} from '../theme/useTheme';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -21,6 +22,7 @@ const Banner = ({
   style,
 }) => {
   const {colors} = useTheme();
+  const isTextCramped = useIsTextCramped();
   const [runAction] = useAsyncAction(onAction);
   const color = tone === 'primary' ? 'onPrimaryContainer' : tone;
   const isError = tone === 'error';
@@ -28,7 +30,7 @@ const Banner = ({
 
   return (
     <View style={[styles.banner, {backgroundColor: colors[`${tone}Container`]}, style]}>
-      <Icon name={icon} color={color} />
+      {!isTextCramped && <Icon name={icon} color={color} />}
       <View style={styles.content}>
         <View
           accessible

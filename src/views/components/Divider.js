@@ -2,10 +2,10 @@ import {View} from 'react-native';
 
 import {createStylesHook} from '../theme/createStylesHook';
 
-const Divider = ({style}) => {
+const Divider = () => {
   const styles = useStyles();
 
-  return <View style={[styles.divider, style]} />;
+  return <View style={styles.divider} />;
 };
 
 const useStyles = createStylesHook(({colors}) => ({

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 
 import {RADII, SPACING} from '../../assets/dimensions';
 import {useIsShortWindow} from '../hooks/useIsShortWindow';
+import {useKeyboardHeight} from '../hooks/useKeyboardHeight';
 import {createStylesHook} from '../theme/createStylesHook';
 import Icon from './Icon';
 import Logo from './Logo';
@@ -10,7 +11,9 @@ import Text from './Text';
 /** Fills the free space with an `icon` (or the logo), a title, a message and buttons as children. */
 const EmptyState = ({icon, title, message, children}) => {
   const styles = useStyles();
-  const size = useIsShortWindow() ? 72 : 192;
+  const isShortWindow = useIsShortWindow();
+  const isKeyboardVisible = useKeyboardHeight() > 0;
+  const size = isShortWindow || isKeyboardVisible ? 72 : 192;
 
   return (
     <View style={styles.container}>

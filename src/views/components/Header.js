@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../assets/dimensions';
+import {MIN_TOUCH_SIZE, SPACING} from '../../assets/dimensions';
 import IconButton from './IconButton';
 import Text from './Text';
 
@@ -14,7 +14,6 @@ const Header = ({
   subtitle,
   titleContent,
   actions,
-  background,
   onBack,
   children,
 }) => {
@@ -30,7 +29,6 @@ const Header = ({
 
   return (
     <View style={[styles.header, {paddingTop: insets.top + SPACING.sm}]}>
-      {background && <View style={styles.background}>{background}</View>}
       <View style={styles.bar}>
         {hasBackButton && <IconButton icon="arrow-left" label="Back" onPress={onBack ?? goBack} />}
         <View style={[styles.titles, hasBackButton && styles.titlesAfterButton]}>
@@ -61,8 +59,6 @@ const Header = ({
 
 const styles = StyleSheet.create({
   header: {paddingBottom: 14},
-  // Extends behind the rounded corners of the content sheet.
-  background: {position: 'absolute', top: 0, right: 0, bottom: -RADII.sheet, left: 0},
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,18 +12,11 @@ import WriteFailureNotice from './WriteFailureNotice';
  *
  * - `isTab`: a large title, no back button, and no bottom inset, which the tab bar has.
  * - `title`, `subtitle`, `actions`, `hasBackButton`, `onBack`: the header's bar.
- * - `titleContent` replaces the title, `header` goes below the bar, and `headerBackground` behind.
+ * - `titleContent` replaces the title, and `header` goes below the bar.
  * - `isScrollable={false}`: for a virtualized list, which brings its own padding.
  * - `footer`: stays below the content and above the keyboard.
  */
-const Screen = ({
-  header,
-  headerBackground,
-  isScrollable = true,
-  footer,
-  children,
-  ...headerProps
-}) => {
+const Screen = ({header, isScrollable = true, footer, children, ...headerProps}) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollProps = useFocusedInputScroll();
@@ -39,9 +32,7 @@ const Screen = ({
         keyboardVerticalOffset={-sheetInset}
         style={styles.fill}
       >
-        <Header background={headerBackground} {...headerProps}>
-          {header}
-        </Header>
+        <Header {...headerProps}>{header}</Header>
         <View style={[styles.sheet, {paddingBottom: sheetInset}]}>
           <WriteFailureNotice />
           {isScrollable ? (

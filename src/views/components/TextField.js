@@ -7,7 +7,6 @@ import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useTextStyle} from '../hooks/useTextStyle';
 import {createStylesHook} from '../theme/createStylesHook';
 import {useTheme} from '../theme/useTheme';
-import Icon from './Icon';
 import Text from './Text';
 
 /**
@@ -22,7 +21,6 @@ const TextField = ({
   error,
   hint,
   maxGraphemeCount,
-  icon,
   trailing,
   style,
   onFocus,
@@ -56,7 +54,6 @@ const TextField = ({
         </Text>
       )}
       <View style={[styles.box, isFocused && styles.focused, Boolean(errorText) && styles.invalid]}>
-        {icon && <Icon name={icon} size={20} color="secondaryText" style={styles.icon} />}
         <TextInput
           aria-label={label}
           value={value}
@@ -117,7 +114,6 @@ const useStyles = createStylesHook(({colors}) => ({
   },
   focused: {borderColor: colors.primary},
   invalid: {borderColor: colors.error},
-  icon: {marginLeft: SPACING.md, marginRight: -SPACING.xs},
   input: {
     flex: 1,
     minWidth: 0,

@@ -19,19 +19,25 @@ const TimelineEmptyState = ({connectionId}) => {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <TimelineNotices />
-      {canAddMoment ? (
+      {connection || hasConnectedPeople ? (
         <EmptyState
           title={
             connection ? `No moments with ${getConnectionName(connection)} yet` : 'No moments yet'
           }
-          message="Spend a few minutes together with your phones nearby, and it shows up here by itself."
+          message={
+            canAddMoment
+              ? 'Spend a few minutes together with your phones nearby, and it shows up here by itself.'
+              : 'Reconnect in People to save moments together again.'
+          }
         >
-          <Button
-            title="Add a missed moment"
-            icon="plus"
-            variant="tonal"
-            onPress={() => navigation.navigate('AddMoment', {connectionId})}
-          />
+          {canAddMoment && (
+            <Button
+              title="Add a missed moment"
+              icon="plus"
+              variant="tonal"
+              onPress={() => navigation.navigate('AddMoment', {connectionId})}
+            />
+          )}
         </EmptyState>
       ) : (
         <EmptyState

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import * as groups from '../../../src/domain/groups';
 import {HOUR_MS, MINUTE_MS} from '../../../src/domain/time';
+import {connectionChanged} from '../../../src/redux/connections/slice';
 import {toggleFavorite} from '../../../src/redux/moments/thunks';
 import {createClipRow, createPhotoRow} from '../../factories/createClosedMoment';
 import {createTestApp} from '../../factories/createTestApp';
@@ -30,6 +31,13 @@ test('names the filtered person who has no moment', async () => {
   app.addMoment({connectionId: mayaId});
   await renderApp(app, {name: 'Timeline', params: {connectionId: dadId}});
   expect(screen.getByText('No moments with Dad yet')).toBeOnTheScreen();
+});
+
+test('names a removed person who has no moment, and offers no form', async () => {
+  app.dispatch(connectionChanged({connectionId: dadId, changes: {state: 'removed'}}));
+  await renderApp(app, {name: 'Timeline', params: {connectionId: dadId}});
+  expect(screen.getByText('No moments with Dad yet')).toBeOnTheScreen();
+  expect(screen.queryByText('Add a missed moment')).toBeNull();
 });
 
 test('shows everyone when the filter names an unknown connection', async () => {

@@ -61,8 +61,10 @@ const DateTimeRow = ({
         <Text variant="strong" style={styles.title}>
           {title}
         </Text>
-        {renderButton('date', formatDayKey(selectedDayKey, 'medium'))}
-        {renderButton('time', formatTime(time.timeMs, time.offsetMinutes))}
+        <View style={styles.buttons}>
+          {renderButton('date', formatDayKey(selectedDayKey, 'medium'))}
+          {renderButton('time', formatTime(time.timeMs, time.offsetMinutes))}
+        </View>
       </View>
       {pickerKind === 'date' && (
         <DayPicker
@@ -83,6 +85,7 @@ const useStyles = createStylesHook(({colors}) => ({
   container: {gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingVertical: 10},
   row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, paddingRight: 3},
   title: {flexGrow: 1, paddingLeft: 6},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, maxWidth: '100%'},
   button: {
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,

@@ -25,6 +25,7 @@ const NO_MATCH = {
   title: 'No moments found',
   message: 'Check the spelling, or try fewer words.',
 };
+const NO_FILTER_MATCH = {...NO_MATCH, message: 'No moment has everything that you chose.'};
 
 const getMomentKey = moment => moment.id;
 
@@ -46,9 +47,10 @@ const SearchResults = ({query, filterNames, onFiltersChange}) => {
 
   if (moments.length === 0) {
     const hasFilters = filterNames.length > 0;
+    const stateWithoutTerms = hasFilters ? NO_FILTER_MATCH : PROMPT;
     return (
       <ScrollView {...KEYBOARD_PROPS} contentContainerStyle={styles.emptyContent}>
-        <EmptyState {...(terms.length > 0 || hasFilters ? NO_MATCH : PROMPT)}>
+        <EmptyState {...(terms.length > 0 ? NO_MATCH : stateWithoutTerms)}>
           {hasFilters && (
             <Button title="Clear filters" variant="tonal" onPress={() => onFiltersChange([])} />
           )}
