@@ -4,6 +4,7 @@ import {RADII} from '../../assets/dimensions';
 import {AVATAR_COLORS, BRAND_COLORS} from '../../assets/palette';
 import {FONTS} from '../../assets/typography';
 import {getFirstGrapheme} from '../../domain/text';
+import {useIsConcealed} from '../hooks/useIsConcealed';
 import {useTheme} from '../theme/useTheme';
 import Photo from './Photo';
 
@@ -15,6 +16,7 @@ const RING_WIDTH = 2;
  */
 const Avatar = ({name, colorIndex, picture, size = 40, ring, style}) => {
   const {colors} = useTheme();
+  const isConcealed = useIsConcealed();
   const ringStyles = {
     live: {borderWidth: RING_WIDTH, borderColor: colors.success, padding: RING_WIDTH},
     header: {padding: RING_WIDTH, backgroundColor: colors.onHeader},
@@ -29,7 +31,7 @@ const Avatar = ({name, colorIndex, picture, size = 40, ring, style}) => {
           <Photo media={picture} style={StyleSheet.absoluteFill} />
         ) : (
           <NativeText allowFontScaling={false} style={[styles.initial, {fontSize: size * 0.38}]}>
-            {getFirstGrapheme(name).toUpperCase()}
+            {!isConcealed && getFirstGrapheme(name).toUpperCase()}
           </NativeText>
         )}
       </View>

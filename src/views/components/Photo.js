@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 
+import {useIsConcealed} from '../hooks/useIsConcealed';
 import {useServices} from '../hooks/useServices';
 import {createStylesHook} from '../theme/createStylesHook';
 import Icon from './Icon';
@@ -9,13 +10,14 @@ import Icon from './Icon';
 const Photo = ({media, label, resizeMode = 'cover', onLoadEnd, style, children}) => {
   const styles = useStyles();
   const {fileStore, storage} = useServices();
+  const isConcealed = useIsConcealed();
   const uri = fileStore.getUri(storage.getMediaPath(media.fileName));
   // Lists recycle this component, so a failure is stored with the URI that it belongs to.
   const [failedUri, setFailedUri] = useState(null);
 
   return (
     <View style={[styles.frame, resizeMode === 'cover' && styles.placeholder, style]}>
-      {failedUri === uri ? (
+      {isConcealed || failedUri === uri ? (
         <Icon name="image-off-outline" color="neutral" label={label && `${label}, missing`} />
       ) : (
         <Image

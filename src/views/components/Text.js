@@ -1,7 +1,9 @@
 import {Text as NativeText} from 'react-native';
 
+import {useIsConcealed} from '../hooks/useIsConcealed';
 import {useTextStyle} from '../hooks/useTextStyle';
 import {useTheme} from '../theme/useTheme';
+import {maskText} from './maskText';
 
 /**
  * `variant` is a key of TEXT_VARIANTS and `color` a palette key. It accepts `aria-live`, which
@@ -14,9 +16,11 @@ const Text = ({
   maxScale,
   style,
   'aria-live': liveRegion,
+  children,
   ...textProps
 }) => {
   const {colors} = useTheme();
+  const isConcealed = useIsConcealed();
   const {font, maxFontSizeMultiplier} = useTextStyle(variant, maxScale);
 
   return (
@@ -25,7 +29,9 @@ const Text = ({
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[font, {color: colors[color], textAlign: align}, style]}
       {...textProps}
-    />
+    >
+      {isConcealed ? maskText(children) : children}
+    </NativeText>
   );
 };
 

@@ -4,9 +4,11 @@ import {TextInput, View} from 'react-native';
 import {CONTROL_HEIGHT, RADII, SPACING} from '../../assets/dimensions';
 import {countGraphemes, exceedsLength} from '../../domain/text';
 import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useIsConcealed} from '../hooks/useIsConcealed';
 import {useTextStyle} from '../hooks/useTextStyle';
 import {createStylesHook} from '../theme/createStylesHook';
 import {useTheme} from '../theme/useTheme';
+import {maskText} from './maskText';
 import Text from './Text';
 
 /**
@@ -30,6 +32,7 @@ const TextField = ({
   const styles = useStyles();
   const {colors, isDark} = useTheme();
   const {font, maxFontSizeMultiplier} = useTextStyle('body');
+  const isConcealed = useIsConcealed();
   const [isFocused, setIsFocused] = useState(false);
   // The text at the last refused edit, so that a new `value` from the parent ends the message.
   const [valueAtRefusal, setValueAtRefusal] = useState(null);
@@ -44,6 +47,13 @@ const TextField = ({
     if (!isTooLong) {
       onChangeText(text);
     }
+  };
+
+  // Without onChangeText, a late edit from the keyboard cannot save the mask as the text.
+  const concealedProps = isConcealed && {
+    value: maskText(value),
+    placeholder: undefined,
+    onChangeText: undefined,
   };
 
   return (
@@ -77,6 +87,7 @@ const TextField = ({
             inputProps.multiline ? [font, styles.multiline] : {...font, lineHeight: undefined},
           ]}
           {...inputProps}
+          {...concealedProps}
         />
         {trailing}
       </View>
