@@ -6,6 +6,7 @@ export const HALF_BYTE_COUNT = 16;
 
 const CODE_VERSION = 1;
 const MAX_CODE_BYTE_COUNT = 1024;
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const BASE64_HALF = /^[A-Za-z0-9+/]{22}(==)?$/;
 
@@ -16,6 +17,16 @@ export const formatPairingCode = ({profileId, name, half}) =>
     n: name,
     h: Buffer.from(half).toString('base64'),
   });
+
+/** Like getNameError, and 'TOO_LARGE' if the name's code would exceed MAX_CODE_BYTE_COUNT. */
+export const getDisplayNameError = text => {
+  const code = formatPairingCode({
+    profileId: NIL_UUID,
+    name: normalizeName(text),
+    half: new Uint8Array(HALF_BYTE_COUNT),
+  });
+  return getNameError(text) ?? (Buffer.byteLength(code) > MAX_CODE_BYTE_COUNT ? 'TOO_LARGE' : null);
+};
 
 const parseJson = text => {
   try {

@@ -1,5 +1,6 @@
 import {CodedError} from '../../domain/CodedError';
-import {getNameError, normalizeName} from '../../domain/text';
+import {getDisplayNameError} from '../../domain/pairingCode';
+import {normalizeName} from '../../domain/text';
 import {cancelPairing} from '../connections/pairingThunks';
 import {selectConnections} from '../connections/selectors';
 import {endCurrentMoment} from '../presence/thunks';
@@ -10,7 +11,7 @@ import {profileChanged, profileCreated} from './slice';
 export const saveDisplayName =
   text =>
   (dispatch, getState, {clock, crypto}) => {
-    const errorCode = getNameError(text);
+    const errorCode = getDisplayNameError(text);
     if (errorCode) {
       throw new CodedError(errorCode, `displayName is invalid: ${errorCode}`);
     }
