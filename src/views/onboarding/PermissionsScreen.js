@@ -1,5 +1,5 @@
+import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {completeOnboarding} from '../../redux/profile/thunks';
@@ -8,6 +8,7 @@ import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import ProgressBar from '../components/ProgressBar';
 import Screen from '../components/Screen';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useServices} from '../hooks/useServices';
 import {listPermissionSteps} from './permissionSteps';
 
@@ -20,11 +21,14 @@ const PermissionsScreen = ({navigation}) => {
   const {permission, icon, title, message, tip} = steps[stepIndex];
   const progressText = `Step ${stepIndex + 1} of ${steps.length}`;
 
+  const showPreviousStep = () => setStepIndex(stepIndex - 1);
+  // Android's back button and the iOS swipe also go back by one step.
+  usePreventRemove(stepIndex > 0, showPreviousStep);
+  useAnnouncement(title);
+
   const showNextStep = () => {
-    const nextStep = steps[stepIndex + 1];
-    if (nextStep) {
+    if (stepIndex + 1 < steps.length) {
       setStepIndex(stepIndex + 1);
-      AccessibilityInfo.announceForAccessibility(nextStep.title);
     } else {
       dispatch(completeOnboarding());
     }
@@ -35,13 +39,14 @@ const PermissionsScreen = ({navigation}) => {
     showNextStep();
   };
 
+  // Continue is last, as on the earlier screens, so that a repeated tap skips no permission.
   const footer = (
     <>
-      <Button title="Continue" onPress={requestPermission} />
       {/* App Store review requires an explanation to lead to the system prompt. */}
       {platform.os === 'android' && (
         <Button title="Not now" variant="text" isCompact onPress={showNextStep} />
       )}
+      <Button title="Continue" onPress={requestPermission} />
     </>
   );
 
@@ -50,7 +55,7 @@ const PermissionsScreen = ({navigation}) => {
       title="Automatic moments"
       subtitle={progressText}
       hasBackButton={stepIndex > 0 || navigation.canGoBack()}
-      onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
+      onBack={stepIndex > 0 ? showPreviousStep : undefined}
       footer={footer}
     >
       <ProgressBar label={progressText} fraction={(stepIndex + 1) / steps.length} />

@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 
 import {createTestApp} from '../../factories/createTestApp';
-import {press, renderApp, typeText} from '../renderApp';
+import {applyChange, press, renderApp, typeText} from '../renderApp';
 
 const openNameScreen = async options => {
   const app = await createTestApp({isOnboarded: false, ...options});
@@ -39,6 +40,26 @@ test('rejects a blank display name', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Type a name first.');
   expect(app.getState().profile).toBeNull();
+});
+
+test('rejects a display name that does not fit in a pairing code', async () => {
+  const app = await openNameScreen();
+  typeText('Your name', '👩🏽‍❤️‍💋‍👨🏿'.repeat(30));
+  await press('Continue');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/doesn’t fit in your code/);
+  expect(app.getState().profile).toBeNull();
+});
+
+test('returns to the previous step on the Android back button', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const app = await openPermissionsScreen();
+  await press('Continue');
+
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+  await applyChange(app, handleBackPress);
+
+  expect(screen.getByRole('heading', {name: 'Allow Bluetooth'})).toBeVisible();
 });
 
 test('requests one permission for each step', async () => {
