@@ -1,14 +1,13 @@
-import {useNavigation} from '@react-navigation/native';
-
 import Button from '../components/Button';
 import Screen from '../components/Screen';
+import {useGoBack} from '../hooks/useGoBack';
 import ExportOverview from './ExportOverview';
 import ExportProgress from './ExportProgress';
 import ExportResult from './ExportResult';
 import {useExport} from './useExport';
 
 const ExportScreen = () => {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const {status, startExport, cancelExport, savePart} = useExport();
   const {step, part} = status;
 
@@ -25,23 +24,23 @@ const ExportScreen = () => {
 
   if (step === 'done') {
     return (
-      <Screen title="Export" footer={<Button title="Done" onPress={() => navigation.goBack()} />}>
+      <Screen title="Export" footer={<Button title="Done" onPress={goBack} />}>
         <ExportResult status={status} />
       </Screen>
     );
   }
 
+  // Save takes the position of the start button, so that a double tap on that cannot cancel.
   const footer = (
     <>
-      {(step === 'ready' || step === 'saving') && (
-        <Button
-          title={part.partCount > 1 ? `Save part ${part.partNumber}` : 'Save ZIP file'}
-          icon="tray-arrow-down"
-          isBusy={step === 'saving'}
-          onPress={savePart}
-        />
-      )}
       <Button title="Cancel" variant="text" isDisabled={step === 'saving'} onPress={cancelExport} />
+      <Button
+        title={part?.partCount > 1 ? `Save part ${part.partNumber}` : 'Save ZIP file'}
+        icon="tray-arrow-down"
+        isDisabled={step === 'preparing' || step === 'writing'}
+        isBusy={step === 'saving'}
+        onPress={savePart}
+      />
     </>
   );
 

@@ -1,8 +1,8 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {createPhotoRow} from '../../factories/createClosedMoment';
 import {createTestApp} from '../../factories/createTestApp';
-import {press, renderApp} from '../renderApp';
+import {applyChange, press, renderApp} from '../renderApp';
 
 const startExport = async app => {
   await renderApp(app, {name: 'Export'});
@@ -42,4 +42,15 @@ test('says how many files were missing', async () => {
   await startExport(app);
   await press('Save ZIP file');
   expect(screen.getByText('1 photo or clip left out')).toBeVisible();
+});
+
+test('a double tap on Done closes one screen', async () => {
+  const app = await createTestApp();
+  await renderApp(app, {name: 'Privacy'});
+  await press(/Export your data/);
+  await press('Export without encryption');
+  await press('Save ZIP file');
+  const doneButton = screen.getByRole('button', {name: 'Done'});
+  await applyChange(app, () => [doneButton, doneButton].forEach(button => fireEvent.press(button)));
+  expect(screen.getByRole('heading', {name: 'Your privacy'})).toBeVisible();
 });
