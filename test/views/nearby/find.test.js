@@ -144,6 +144,21 @@ test('a crossing request is answered on the Find screen', async () => {
   expect(getHeading('Waiting')).toBeVisible();
 });
 
+test('the prompt waits for an open share sheet to close', async () => {
+  const {app, receiveMessage} = await renderPerson();
+  let closeShareSheet;
+  app.fakes.sharing.shareText = () => new Promise(resolve => (closeShareSheet = resolve));
+  await applyChange(app, () => {
+    app.services.sharing.shareText('Invite');
+    receiveMessage(MessageKind.FIND_REQUEST, 120);
+  });
+  expect(screen.queryByText('Maya wants to find you')).toBeNull();
+
+  await applyChange(app, () => closeShareSheet(true));
+
+  expect(getHeading('Maya wants to find you')).toBeVisible();
+});
+
 test('shows no prompt after the switch is turned off', async () => {
   const {app, receiveMessage} = await renderPerson();
 

@@ -11,7 +11,7 @@ const DetectionStatusRow = () => {
 
   return (
     <ListRow
-      icon="radar"
+      icon="list-status"
       title="Detection status"
       titleAccessory={hasCause && <Pill title="Needs a look" tone="warning" />}
       onPress={() => navigation.navigate('DetectionStatus')}

@@ -4,7 +4,7 @@ import {listPermissionSteps} from '../../onboarding/permissionSteps';
 const REQUIREMENTS = [
   {
     title: 'Automatic detection',
-    icon: 'radar',
+    icon: 'access-point',
     metMessage: 'Switched on in Nearkeep',
     causes: [DetectionCause.DETECTION_OFF],
   },

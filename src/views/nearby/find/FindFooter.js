@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {getRequestWaitMs, isRunning} from '../../../domain/finds';
@@ -8,6 +7,7 @@ import {selectCanExchangeMessages} from '../../../redux/detection/messageSelecto
 import {requestFind, stopFind} from '../../../redux/finds/thunks';
 import Button from '../../components/Button';
 import Text from '../../components/Text';
+import {useGoBack} from '../../hooks/useGoBack';
 import {useNow} from '../../hooks/useNow';
 import FindAnswerButtons from './FindAnswerButtons';
 import FindCountdown from './FindCountdown';
@@ -15,7 +15,7 @@ import FindCountdown from './FindCountdown';
 const FindFooter = ({find}) => {
   const {connectionId} = find;
   const dispatch = useDispatch();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const waitMs = getRequestWaitMs(find, useNow(SECOND_MS));
   const canExchange = useSelector(state => selectCanExchangeMessages(state, connectionId));
 
@@ -61,7 +61,7 @@ const FindFooter = ({find}) => {
           onPress={() => dispatch(requestFind(connectionId))}
         />
       )}
-      <Button title="Done" onPress={() => navigation.isFocused() && navigation.goBack()} />
+      <Button title="Done" onPress={goBack} />
     </>
   );
 };

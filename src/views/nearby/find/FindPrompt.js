@@ -18,6 +18,8 @@ const FindPrompt = () => {
   const find = useSelector(selectUnansweredFind);
   const name = useConnectionName(find?.connectionId);
   const openConnectionId = useOpenFindConnectionId();
+  // iOS cannot present a Modal over a picker or share sheet, and does not try again later.
+  const isSystemDialogOpen = useSelector(state => state.session.systemDialogCount > 0);
   if (!find || find.connectionId === openConnectionId) {
     return null;
   }
@@ -25,7 +27,7 @@ const FindPrompt = () => {
 
   return (
     <Dialog
-      isVisible
+      isVisible={!isSystemDialogOpen}
       closesOnBackdrop={false}
       illustration={<ConnectionAvatar connectionId={connectionId} size={64} />}
       {...describeFind(find, null, name)}

@@ -1,5 +1,4 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {SPACING} from '../../../assets/dimensions';
@@ -7,8 +6,8 @@ import {isRunning} from '../../../domain/finds';
 import {SECOND_MS} from '../../../domain/time';
 import {selectCloseness} from '../../../redux/finds/selectors';
 import Text from '../../components/Text';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useConnectionName} from '../../hooks/useConnectionName';
-import {useIsLocked} from '../../hooks/useIsLocked';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useIsTextCramped} from '../../hooks/useIsTextCramped';
 import {useNow} from '../../hooks/useNow';
@@ -24,7 +23,6 @@ const FindStatus = ({find}) => {
   const {height} = useWindowDimensions();
   const isShortWindow = useIsShortWindow();
   const isTextCramped = useIsTextCramped();
-  const isLocked = useIsLocked();
   const nowMs = useNow(SECOND_MS);
   const closeness = useSelector(state => selectCloseness(state, connectionId, nowMs));
   const {title, message} = describeFind(find, closeness, useConnectionName(connectionId));
@@ -32,11 +30,7 @@ const FindStatus = ({find}) => {
     ? CRAMPED_RINGS_SIZE
     : Math.min(MAX_RINGS_SIZE, height * (isShortWindow ? 0.27 : 0.36));
 
-  useEffect(() => {
-    if (!isLocked) {
-      AccessibilityInfo.announceForAccessibility(title);
-    }
-  }, [title, isLocked]);
+  useAnnouncement(title);
 
   return (
     <View style={[styles.status, !isShortWindow && styles.tallStatus]}>

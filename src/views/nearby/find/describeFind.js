@@ -7,7 +7,7 @@ const describeCloseness = (closeness, name) =>
     searching: {title: 'Looking…', message: `Reaching ${name}’s phone.`},
     lost: {
       title: 'Signal lost',
-      message: `${name} may be out of range. Try going back the way you came.`,
+      message: `${name} is out of range, or their phone stopped answering. Try going back a little.`,
     },
     far: {title: LEVEL_TITLES.far, message: 'In range, but some way off. Try another direction.'},
     near: {title: LEVEL_TITLES.near, message: 'Walk around slowly and watch it change.'},

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch} from 'react-redux';
@@ -12,6 +12,7 @@ import ConnectionAvatar from '../../components/ConnectionAvatar';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import Text from '../../components/Text';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useConnectionName} from '../../hooks/useConnectionName';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {useServices} from '../../hooks/useServices';
@@ -36,10 +37,11 @@ const GreetingCard = ({greeting: {id, connectionId}}) => {
   const {canSayHi, isSending, sendHi} = useSayHi(connectionId);
   const title = `${useConnectionName(connectionId)} says hi`;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-    return clock.setTimer(() => dispatch(greetingSeen(id)), DISPLAY_DURATION_MS);
-  }, [id, title, clock, dispatch]);
+  useAnnouncement(title);
+  useEffect(
+    () => clock.setTimer(() => dispatch(greetingSeen(id)), DISPLAY_DURATION_MS),
+    [id, clock, dispatch],
+  );
 
   const dismissGreeting = () => dispatch(greetingSeen(id));
 
