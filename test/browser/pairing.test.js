@@ -97,7 +97,7 @@ test('Reconnect continues the history of a removed person', async () => {
   await phoneA.pressButton('Remove connection');
   await phoneA.pressButton('Remove');
   await phoneA.getByRole('button', /Maya Removed/).click();
-  await phoneA.getByRole('button', /^Reconnect/).click();
+  await phoneA.getByRole('button', /^Reconnect For a new phone/).click();
   await openAddConnection(phoneB);
   await preview.setDistance('near');
   await scanBothWays(preview, 'Reconnect');

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {HOUR_MS} from '../../../src/domain/time';
-import {removeConnection} from '../../../src/redux/connections/thunks';
+import {pauseConnection, removeConnection} from '../../../src/redux/connections/thunks';
 import {detectionStatusChanged} from '../../../src/redux/detection/slice';
 import {createTestApp} from '../../factories/createTestApp';
 import {applyChange, press, renderApp, typeText} from '../renderApp';
@@ -53,7 +53,7 @@ test('pauses and resumes', async () => {
   await press(/^Pause/);
   expect(getConnection().state).toBe('paused');
 
-  await press(/^Resume/);
+  await press(/Start saving moments again/);
   expect(getConnection().state).toBe('active');
 });
 
@@ -83,6 +83,28 @@ test('deletes the kept moments of a removed person', async () => {
   await press('Delete');
 
   expect(app.listMoments()).toEqual([]);
+});
+
+test('confirms the deletion of a removed person who has no moments', async () => {
+  connectionId = await app.addConnection('Leo');
+  await app.dispatch(removeConnection(connectionId, {keepMoments: true}));
+  await openScreen();
+  await press('Delete person and moments');
+  expect(screen.getByText(/You have no moments together/)).toBeVisible();
+});
+
+test('resumes from the notice of a paused person', async () => {
+  app.dispatch(pauseConnection(connectionId));
+  await openScreen();
+  await press('Resume now');
+  expect(getConnection().state).toBe('active');
+});
+
+test('offers Reconnect in the notice of a removed person', async () => {
+  await app.dispatch(removeConnection(connectionId, {keepMoments: true}));
+  await openScreen();
+  await press('Reconnect now');
+  expect(screen.getByText('with Maya')).toBeVisible();
 });
 
 test('offers Reconnect for a missing key', async () => {

@@ -63,7 +63,7 @@ const CameraView = ({isPaused, onCode}) => {
           isActive={isFocused && isForeground && !isLocked && !isPaused}
           onCode={onCode}
           onError={handleError}
-          style={StyleSheet.absoluteFill}
+          style={styles.scanner}
         />
         <CornerBrackets />
       </>
@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     backgroundColor: DARK_COLORS.surface,
   },
+  scanner: {position: 'absolute', inset: 0, borderRadius: RADII.card},
 });
 
 export default CameraView;

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 
 import {getConnectionName} from '../../../domain/connections';
@@ -14,7 +14,7 @@ import WaitingPanel from './WaitingPanel';
 
 /** `onRestart(connectionId)` replaces this component with one that has a new code. */
 const PairingFlow = ({initialConnectionId, onRestart}) => {
-  const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const {myCode, connection, phase, saveScan, scanAgain} = usePairing(initialConnectionId);
   const [isReconnect, setIsReconnect] = useState(false);
   // Confirmation makes a new connection active too, so the state before it decides.
@@ -42,7 +42,8 @@ const PairingFlow = ({initialConnectionId, onRestart}) => {
           onAddAnother={() => onRestart(null)}
         />
       )}
-      {phase === 'expired' && navigation.isFocused() && (
+      {/* Cancel also clears the scan, while the screen is closing. */}
+      {phase === 'expired' && isFocused && (
         <EmptyState
           icon="timer-sand-complete"
           title="This scan has expired"

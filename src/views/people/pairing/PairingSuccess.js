@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useSelector} from 'react-redux';
@@ -12,9 +11,10 @@ import ConnectionAvatar from '../../components/ConnectionAvatar';
 import Icon from '../../components/Icon';
 import ProfileAvatar from '../../components/ProfileAvatar';
 import Text from '../../components/Text';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useGoBack} from '../../hooks/useGoBack';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import StatePill from '../StatePill';
-import {useAnnouncement} from './useAnnouncement';
 
 const AVATAR_SIZE = 88;
 
@@ -28,7 +28,7 @@ const SCALE_IN = {
 };
 
 const PairingSuccess = ({connection, isReconnect, onAddAnother}) => {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const isMotionReduced = useReducedMotion();
   const isLimitReached = useSelector(selectIsConnectionLimitReached);
   const {displayName} = useSelector(selectProfile);
@@ -54,7 +54,7 @@ const PairingSuccess = ({connection, isReconnect, onAddAnother}) => {
             : 'From now on, the time you spend together saves itself. You can put your phones away.'}
         </Text>
       </View>
-      <Button title="Done" onPress={() => navigation.isFocused() && navigation.goBack()} />
+      <Button title="Done" onPress={goBack} />
       {!isLimitReached && <Button title="Add another" variant="tonal" onPress={onAddAnother} />}
     </>
   );

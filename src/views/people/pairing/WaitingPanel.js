@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
@@ -11,17 +10,18 @@ import Card from '../../components/Card';
 import ConnectionAvatar from '../../components/ConnectionAvatar';
 import Spinner from '../../components/Spinner';
 import Text from '../../components/Text';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useGoBack} from '../../hooks/useGoBack';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useNow} from '../../hooks/useNow';
 import {useServices} from '../../hooks/useServices';
 import {useToast} from '../../hooks/useToast';
 import {getWaitingText} from './getWaitingText';
-import {useAnnouncement} from './useAnnouncement';
 
 const SCAN_AGAIN_DELAY_MS = MINUTE_MS;
 
 const WaitingPanel = ({connection, onScanAgain}) => {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const dispatch = useDispatch();
   const showToast = useToast();
   const {detector} = useServices();
@@ -39,7 +39,7 @@ const WaitingPanel = ({connection, onScanAgain}) => {
   useAnnouncement(waitingText);
 
   const cancel = () => {
-    navigation.goBack();
+    goBack();
     dispatch(cancelPairing(connection.id));
     showToast('Scan canceled');
   };

@@ -26,7 +26,7 @@ const ChartBar = ({monthKey, durationMs, maxDurationMs, isCurrent}) => {
     >
       <View style={styles.plot}>
         {durationMs > 0 && (
-          <Text variant="small" color={textColor} maxScale={1}>
+          <Text variant="small" color={textColor} align="center" maxScale={1} style={styles.value}>
             {durationMs < HOUR_MS ? '<1' : Math.round(durationMs / HOUR_MS)}
           </Text>
         )}
@@ -52,6 +52,8 @@ const styles = StyleSheet.create({
     gap: 2,
     height: MAX_BAR_HEIGHT + VALUE_HEIGHT,
   },
+  // Three digits are wider than a column on a small phone, and would wrap.
+  value: {width: 32},
   bar: {width: '74%', borderRadius: 6},
 });
 

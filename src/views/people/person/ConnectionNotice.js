@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 
+import {resumeConnection} from '../../../redux/connections/thunks';
 import {selectIsKeyMissing} from '../../../redux/detection/selectors';
 import Banner from '../../components/Banner';
 import {getWaitingText} from '../pairing/getWaitingText';
@@ -8,6 +9,7 @@ import {getWaitingText} from '../pairing/getWaitingText';
 /** Says why no moments are being saved with this person. */
 const ConnectionNotice = ({connection}) => {
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const isKeyMissing = useSelector(state => selectIsKeyMissing(state, connection.id));
   const openPairing = () => navigation.navigate('AddConnection', {connectionId: connection.id});
 
@@ -39,6 +41,8 @@ const ConnectionNotice = ({connection}) => {
         icon="pause-circle-outline"
         title="Paused"
         message="Your phones don’t notice each other until you resume."
+        actionTitle="Resume now"
+        onAction={() => dispatch(resumeConnection(connection.id))}
       />
     );
   }
@@ -48,7 +52,9 @@ const ConnectionNotice = ({connection}) => {
         tone="neutral"
         icon="account-off-outline"
         title="Connection removed"
-        message="You kept your moments. Reconnect to add to them."
+        message="No new moments are saved until you both scan again."
+        actionTitle="Reconnect now"
+        onAction={openPairing}
       />
     );
   }

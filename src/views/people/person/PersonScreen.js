@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 
 import {selectConnection} from '../../../redux/connections/selectors';
@@ -17,12 +18,14 @@ import PersonStory from './PersonStory';
 
 const PersonScreen = ({navigation, route}) => {
   const {connectionId} = route.params;
+  const isFocused = useIsFocused();
   const connection = useSelector(state => selectConnection(state, connectionId));
 
   if (!connection) {
     return (
       <Screen>
-        {navigation.isFocused() && (
+        {/* Remove also deletes the connection, while the screen is closing. */}
+        {isFocused && (
           <EmptyState
             icon="account-off-outline"
             title="This person was removed"

@@ -34,7 +34,10 @@ const RemoveDialog = ({connection, onClose}) => {
   const texts = isRemoved
     ? {
         title: `Delete ${name}?`,
-        message: `This deletes your ${momentsText} together, with all notes, photos and clips. It can’t be undone.`,
+        message:
+          momentCount > 0
+            ? `This deletes your ${momentsText} together, with all notes, photos and clips. It can’t be undone.`
+            : 'You have no moments together, so nothing else is deleted.',
         confirmTitle: 'Delete',
       }
     : {
