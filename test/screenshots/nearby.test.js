@@ -51,6 +51,10 @@ test('a Find session', async () => {
   await setDistance('outOfRange');
   await advanceTime(DELIVERY_MS);
   await captureScreen(phoneA, 'find-lost');
+
+  await advanceTime(15 * MINUTE_MS);
+  await phoneA.getByRole('heading', 'Expired').waitFor();
+  await captureScreen(phoneA, 'find-expired');
 });
 
 test('Find with a 30-character name at 200% text', async () => {

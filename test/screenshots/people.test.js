@@ -1,9 +1,13 @@
 import {randomBytes, randomUUID} from 'node:crypto';
 import {formatPairingCode} from '../../src/domain/pairingCode';
+import {DAY_MS, SECOND_MS} from '../../src/domain/time';
 import {connectionChanged} from '../../src/redux/connections/slice';
-import {SECOND_MS} from '../../src/domain/time';
+import {settingsChanged} from '../../src/redux/settings/slice';
 import {captureScreen} from '../browser/harness/captureScreen';
 import {openPreview} from '../browser/harness/openPreview';
+
+const createCode = name =>
+  formatPairingCode({profileId: randomUUID(), name, half: randomBytes(16)});
 
 test('People and Person', async () => {
   const {phoneA} = await openPreview({data: 'sample'});
@@ -38,6 +42,40 @@ test('a removed person with a long name', async () => {
 
   await phoneA.getByText(nickname, {exact: true}).click();
   await captureScreen(phoneA, 'person-removed');
+});
+
+test('a paused person, People and Add connection at 200% text', async () => {
+  const {phoneA} = await openPreview({data: 'sample'});
+  await phoneA.openTab('People');
+  await phoneA.getByRole('button', /Theo Paused/).click();
+  await captureScreen(phoneA, 'person-paused');
+
+  await phoneA.pressButton('Resume now');
+  await phoneA.dispatch(settingsChanged({textScale: 2}));
+  await captureScreen(phoneA, 'person-large-text');
+
+  await phoneA.pressButton('Back');
+  await phoneA.getByRole('button', 'Add connection').scrollIntoViewIfNeeded();
+  await captureScreen(phoneA, 'people-large-text');
+
+  await phoneA.pressButton('Add connection');
+  await captureScreen(phoneA, 'pairing-large-text');
+});
+
+test('a pending connection that expires', async () => {
+  const {phoneA, advanceTime} = await openPreview({data: 'onboarded'});
+  await phoneA.openTab('People');
+  await phoneA.pressButton('Add connection');
+  await phoneA.scanText(createCode('Leo'));
+  await phoneA.getByText(/Waiting for/).waitFor();
+  await phoneA.pressButton('Back');
+  await captureScreen(phoneA, 'people-pending');
+
+  await phoneA.getByRole('button', /Leo Pending/).click();
+  await phoneA.updateSettings({isBluetoothEnabled: false});
+  await advanceTime(DAY_MS);
+  await phoneA.getByText('This scan has expired').waitFor();
+  await captureScreen(phoneA, 'pairing-expired');
 });
 
 test('Add connection', async () => {
@@ -80,8 +118,6 @@ test('Reconnect from a scan', async () => {
   await phoneA.getByText(/already connected/).waitFor();
   await captureScreen(phoneA, 'pairing-already-connected');
 
-  await phoneA.scanText(
-    formatPairingCode({profileId: randomUUID(), name: 'Maya', half: randomBytes(16)}),
-  );
+  await phoneA.scanText(createCode('Maya'));
   await captureScreen(phoneA, 'pairing-same-name');
 });

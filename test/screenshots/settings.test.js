@@ -1,5 +1,5 @@
 import {profileChanged} from '../../src/redux/profile/slice';
-import {loadFailed, writeFailureChanged} from '../../src/redux/session/slice';
+import {writeFailureChanged} from '../../src/redux/session/slice';
 import {settingsChanged} from '../../src/redux/settings/slice';
 import {captureScreen} from '../browser/harness/captureScreen';
 import {openPreview} from '../browser/harness/openPreview';
@@ -18,6 +18,9 @@ test('Settings and its dialogs', async () => {
   await captureScreen(phone, 'settings-name');
 
   await phone.pressButton('Cancel');
+  await phone.getByText('Delete all data').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'settings-end');
+
   await phone.pressButton('Delete all data');
   await captureScreen(phone, 'settings-delete');
 });
@@ -29,11 +32,8 @@ test('Settings with a 30-character name at 200% text', async () => {
   await captureScreen(phone, 'settings-large-text');
 });
 
-test('storage failures', async () => {
+test('a failed write', async () => {
   const phone = await openSettings();
   await phone.dispatch(writeFailureChanged(true));
   await captureScreen(phone, 'storage-write-failure');
-
-  await phone.dispatch(loadFailed({isNewerVersion: false}));
-  await captureScreen(phone, 'storage-recovery');
 });

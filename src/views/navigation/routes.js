@@ -9,7 +9,7 @@ import {nearbyRoutes} from '../nearby/routes';
 import PermissionsScreen from '../onboarding/PermissionsScreen';
 import {onboardingRoutes} from '../onboarding/routes';
 import {peopleRoutes} from '../people/routes';
-import {privacyRoutes} from '../privacy/routes';
+import {settingsRoutes} from '../settings/routes';
 import {timelineRoutes} from '../timeline/routes';
 import TabNavigator from './TabNavigator';
 
@@ -24,7 +24,7 @@ const ROUTES_AFTER_ONBOARDING = {
   ...peopleRoutes,
   ...mediaRoutes,
   ...nearbyRoutes,
-  ...privacyRoutes,
+  ...settingsRoutes,
   ...backupRoutes,
 };
 

@@ -15,16 +15,22 @@ import RegenerateCodeRow from './RegenerateCodeRow';
 const SettingsScreen = ({navigation}) => (
   <Screen isTab title="Settings">
     <ProfileCard />
+    <ListCard>
+      <BadgesSettingsRow />
+      <ListRow
+        icon="palette-outline"
+        title="Appearance"
+        onPress={() => navigation.navigate('Appearance')}
+      />
+    </ListCard>
     <SectionLabel>Moments</SectionLabel>
     <ListCard>
       <DetectionRow />
       <DetectionStatusRow />
       <NotificationsRow />
-      <BadgesSettingsRow />
     </ListCard>
     <SectionLabel>Privacy</SectionLabel>
     <ListCard>
-      <BackupSettingsRow />
       <AppLockRow />
       <RegenerateCodeRow />
       <ListRow
@@ -33,12 +39,9 @@ const SettingsScreen = ({navigation}) => (
         onPress={() => navigation.navigate('Privacy')}
       />
     </ListCard>
+    <SectionLabel>Your data</SectionLabel>
     <ListCard>
-      <ListRow
-        icon="palette-outline"
-        title="Appearance"
-        onPress={() => navigation.navigate('Appearance')}
-      />
+      <BackupSettingsRow />
       <ListRow icon="export-variant" title="Export" onPress={() => navigation.navigate('Export')} />
       <DeleteAllDataRow />
     </ListCard>

@@ -1,8 +1,8 @@
 import AppearanceScreen from '../appearance/AppearanceScreen';
 import ExportScreen from '../export/ExportScreen';
-import PrivacyScreen from './PrivacyScreen';
+import PrivacyScreen from '../privacy/PrivacyScreen';
 
-export const privacyRoutes = {
+export const settingsRoutes = {
   Appearance: AppearanceScreen,
   Export: ExportScreen,
   Privacy: PrivacyScreen,
