@@ -3,17 +3,27 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../assets/dimensions';
+import {BRAND_COLORS} from '../../assets/palette';
 import {getConnectionName} from '../../domain/connections';
 import {formatMonth} from '../../domain/format';
 import {selectBookCover} from '../../redux/books/selectors';
 import {selectConnectionsById} from '../../redux/connections/selectors';
 import Logo from '../components/Logo';
 import Photo from '../components/Photo';
-import Scrim from '../components/Scrim';
 import Text from '../components/Text';
+import VerticalGradient from '../components/VerticalGradient';
 import {createStylesHook} from '../theme/createStylesHook';
 import {formatFittedList} from './formatFittedList';
 import {getPlaceholderColors} from './placeholderColors';
+import TextScrim from './TextScrim';
+
+// Darkens the photo behind the status bar and the back button.
+const TOP_GRADIENT_STOPS = [
+  [0, 0.56],
+  [0.24, 0.42],
+  [0.36, 0.12],
+  [0.46, 0],
+];
 
 /** The cover and title of a book, above the rounded top of its content. */
 const BookHero = ({monthKey, people, height}) => {
@@ -24,12 +34,15 @@ const BookHero = ({monthKey, people, height}) => {
   const connectionsById = useSelector(selectConnectionsById);
   const names = people.map(({connectionId}) => getConnectionName(connectionsById[connectionId]));
   const placeholder = getPlaceholderColors(monthKey);
+  const TitleContainer = cover ? TextScrim : View;
 
   return (
     <View style={[styles.hero, {minHeight: height, paddingTop, backgroundColor: placeholder.dark}]}>
       {cover ? (
         <Photo media={cover} label="Cover photo" style={StyleSheet.absoluteFill}>
-          <Scrim topOpacity={0.5} bottomOpacity={0.9} />
+          <View aria-hidden style={StyleSheet.absoluteFill}>
+            <VerticalGradient color={BRAND_COLORS.black} stops={TOP_GRADIENT_STOPS} />
+          </View>
         </Photo>
       ) : (
         <View style={styles.logo}>
@@ -40,15 +53,17 @@ const BookHero = ({monthKey, people, height}) => {
           />
         </View>
       )}
-      <View style={styles.titles}>
-        <Text role="heading" aria-level={1} variant="title" color="white">
-          {formatMonth(monthKey)}
-        </Text>
-        <Text color="white" maxScale={1.4}>
-          With {formatFittedList(names)}
-        </Text>
-      </View>
-      <View style={styles.sheetTop} />
+      <TitleContainer>
+        <View style={styles.titles}>
+          <Text role="heading" aria-level={1} variant="title" color="white">
+            {formatMonth(monthKey)}
+          </Text>
+          <Text color="white" maxScale={1.4}>
+            With {formatFittedList(names)}
+          </Text>
+        </View>
+        <View style={styles.sheetTop} />
+      </TitleContainer>
     </View>
   );
 };

@@ -9,10 +9,10 @@ import {formatCount, formatMonth, formatTotalDuration} from '../../domain/format
 import {selectBookCover, selectBookSummary} from '../../redux/books/selectors';
 import Logo from '../components/Logo';
 import Photo from '../components/Photo';
-import Scrim from '../components/Scrim';
 import Text from '../components/Text';
 import Touchable from '../components/Touchable';
 import {getPlaceholderColors} from './placeholderColors';
+import TextScrim from './TextScrim';
 
 const BookTile = ({monthKey}) => {
   const navigation = useNavigation();
@@ -22,6 +22,7 @@ const BookTile = ({monthKey}) => {
     return null;
   }
   const placeholder = getPlaceholderColors(monthKey);
+  const TitleContainer = cover ? TextScrim : View;
   const titleStyle = {color: cover ? BRAND_COLORS.white : placeholder.text};
   const caption = `${formatCount(summary.momentCount, 'moment')} · ${formatTotalDuration(summary.durationMs)}`;
 
@@ -29,23 +30,21 @@ const BookTile = ({monthKey}) => {
     <Touchable onPress={() => navigation.navigate('Book', {monthKey})} style={styles.tile}>
       <View style={[styles.cover, {backgroundColor: placeholder.light}]}>
         {cover ? (
-          <Photo media={cover} style={StyleSheet.absoluteFill}>
-            <Scrim bottomOpacity={0.8} />
-          </Photo>
+          <Photo media={cover} style={StyleSheet.absoluteFill} />
         ) : (
           <View style={styles.logo}>
             <Logo size={64} rightColor={placeholder.dark} centerColor={placeholder.medium} />
           </View>
         )}
         <View style={styles.spine} />
-        <View style={styles.title}>
+        <TitleContainer style={styles.title}>
           <Text variant="heading" maxScale={1} numberOfLines={1} style={titleStyle}>
             {formatMonth(monthKey, 'name')}
           </Text>
           <Text variant="caption" maxScale={1.3} style={titleStyle}>
             {formatMonth(monthKey, 'year')}
           </Text>
-        </View>
+        </TitleContainer>
       </View>
       <Text variant="caption" color="secondaryText" maxScale={1.6}>
         {caption}

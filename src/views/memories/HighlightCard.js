@@ -1,6 +1,6 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {SPACING} from '../../assets/dimensions';
@@ -10,10 +10,7 @@ import {getDurationMs, getMomentMonthKey, listPhotos} from '../../domain/moments
 import {selectHighlight, selectHighlightMoment} from '../../redux/highlight/selectors';
 import {repairHighlight} from '../../redux/highlight/thunks';
 import {selectPlaces} from '../../redux/places/selectors';
-import Landscape from '../books/Landscape';
-import Card from '../components/Card';
-import Photo from '../components/Photo';
-import Scrim from '../components/Scrim';
+import PhotoCard from '../books/PhotoCard';
 import Text from '../components/Text';
 import {useConnectionName} from '../hooks/useConnectionName';
 import {formatHighlightLabel, formatMemoryTitle} from './memoryText';
@@ -41,40 +38,32 @@ const HighlightCard = () => {
   ];
 
   return (
-    <Card
-      isPadded={false}
+    <PhotoCard
+      media={photo}
+      monthKey={getMomentMonthKey(moment)}
       onPress={() => navigation.navigate('Moment', {momentId: moment.id})}
       style={styles.card}
     >
-      {photo ? (
-        <Photo media={photo} style={StyleSheet.absoluteFill} />
-      ) : (
-        <Landscape monthKey={getMomentMonthKey(moment)} />
+      <Text variant="overline" color="white" maxScale={1.4}>
+        {formatHighlightLabel(moment, highlight.weekKey)}
+      </Text>
+      <Text variant="figure" color="white" maxScale={1.2}>
+        {formatMemoryTitle(moment, name)}
+      </Text>
+      {!photo && moment.note && (
+        <Text color="white" numberOfLines={2} maxScale={1.4}>
+          “{moment.note}”
+        </Text>
       )}
-      <Scrim topOpacity={0.1} bottomOpacity={0.9} />
-      <View style={styles.text}>
-        <Text variant="overline" color="white" maxScale={1.4}>
-          {formatHighlightLabel(moment, highlight.weekKey)}
-        </Text>
-        <Text variant="figure" color="white" maxScale={1.2}>
-          {formatMemoryTitle(moment, name)}
-        </Text>
-        {!photo && moment.note && (
-          <Text color="white" numberOfLines={2} maxScale={1.4}>
-            “{moment.note}”
-          </Text>
-        )}
-        <Text variant="caption" color="white" maxScale={1.4}>
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-      </View>
-    </Card>
+      <Text variant="caption" color="white" maxScale={1.4}>
+        {details.filter(Boolean).join(' · ')}
+      </Text>
+    </PhotoCard>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {justifyContent: 'flex-end', minHeight: 250, marginTop: SPACING.lg, borderRadius: 20},
-  text: {gap: 2, padding: SPACING.lg, paddingTop: 140},
+  card: {marginTop: SPACING.lg},
 });
 
 export default HighlightCard;

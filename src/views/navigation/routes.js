@@ -4,7 +4,6 @@ import ResumePeopleScreen from '../backup/ResumePeopleScreen';
 import {backupRoutes, restoreRoutes} from '../backup/routes';
 import {booksRoutes} from '../books/routes';
 import {mediaRoutes} from '../media/routes';
-import {memoriesRoutes} from '../memories/routes';
 import {nearbyRoutes} from '../nearby/routes';
 import PermissionsScreen from '../onboarding/PermissionsScreen';
 import {onboardingRoutes} from '../onboarding/routes';
@@ -19,7 +18,6 @@ const ROUTES_BEFORE_ONBOARDING = {...onboardingRoutes, ...restoreRoutes};
 const ROUTES_AFTER_ONBOARDING = {
   Tabs: TabNavigator,
   ...timelineRoutes,
-  ...memoriesRoutes,
   ...booksRoutes,
   ...peopleRoutes,
   ...mediaRoutes,

@@ -3,14 +3,15 @@ import {StyleSheet, View} from 'react-native';
 import {formatMonth} from '../../../domain/format';
 import {hasFooterText} from '../../../domain/posters';
 import Landscape from '../../books/Landscape';
+import TextScrim from '../../books/TextScrim';
 import {formatFittedList} from '../../books/formatFittedList';
 import PosterFooter from '../PosterFooter';
+import {POSTER_MARGIN} from '../posterLayout';
 import PosterPage from '../PosterPage';
 import PosterPhoto from '../PosterPhoto';
 import PosterText from '../PosterText';
-import Shade from './Shade';
 
-const COLORS = {shade: '#140C1C', ink: '#FFFFFF'};
+const COLORS = {paper: '#140C1C', ink: '#FFFFFF'};
 
 const CoverPoster = ({content}) => {
   const {monthKey, names, photos} = content;
@@ -22,17 +23,16 @@ const CoverPoster = ({content}) => {
   );
 
   return (
-    <PosterPage color={COLORS.shade} background={background}>
-      <View>
-        {coverPhoto && <Shade edge="top" color={COLORS.shade} opacity={0.62} />}
-        <PosterText variant="display" color={COLORS.ink} style={styles.month}>
+    <PosterPage color={COLORS.paper} background={background} margin={0}>
+      <TextScrim edge="top" style={styles.heading}>
+        <PosterText variant="display" color={COLORS.ink}>
           {formatMonth(monthKey, 'name')}
         </PosterText>
         <PosterText variant="overline" color={COLORS.ink} numberOfLines={3}>
           {formatMonth(monthKey, 'year')}
           {names.length > 0 && ` · With ${formatFittedList(names)}`}
         </PosterText>
-      </View>
+      </TextScrim>
       <View style={styles.thumbnails}>
         {otherPhotos.map(({media}) => (
           <View key={media.id} style={styles.border}>
@@ -42,22 +42,31 @@ const CoverPoster = ({content}) => {
           </View>
         ))}
       </View>
-      <View>
-        {coverPhoto && hasFooterText(content) && (
-          <Shade edge="bottom" color={COLORS.shade} opacity={0.92} />
-        )}
-        <PosterFooter content={content} color={COLORS.ink} />
-      </View>
+      {hasFooterText(content) ? (
+        <TextScrim style={styles.footer}>
+          <PosterFooter content={content} color={COLORS.ink} />
+        </TextScrim>
+      ) : (
+        <View style={styles.footer} />
+      )}
     </PosterPage>
   );
 };
 
 const styles = StyleSheet.create({
-  month: {marginTop: -8},
-  // Stays above the footer's shade, which reaches up behind it.
-  thumbnails: {flex: 1, flexDirection: 'row', alignItems: 'flex-end', gap: 8, zIndex: 1},
+  heading: {paddingHorizontal: POSTER_MARGIN, paddingTop: POSTER_MARGIN - 8},
+  thumbnails: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 8,
+    paddingHorizontal: POSTER_MARGIN,
+    // Stays above the footer's scrim, which extends behind it.
+    zIndex: 1,
+  },
   border: {width: 88, height: 88, padding: 2.5, borderRadius: 14, backgroundColor: COLORS.ink},
   picture: {flex: 1, overflow: 'hidden', borderRadius: 11.5},
+  footer: {padding: POSTER_MARGIN, paddingTop: 0},
 });
 
 export default CoverPoster;
