@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {PixelRatio} from 'react-native';
 import {useDispatch} from 'react-redux';
@@ -12,6 +13,7 @@ import {getExportSize} from './posterLayout';
 
 const PosterActions = ({posterRef, loadTracker}) => {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const showToast = useToast();
   const {ensurePermission, dialogProps} = usePermission('gallery');
   // Each button ignores its own second tap. This also keeps the two exports from overlapping.
@@ -23,7 +25,7 @@ const PosterActions = ({posterRef, loadTracker}) => {
     try {
       await loadTracker.waitUntilLoaded();
       const capture = {viewRef: posterRef, size: getExportSize(PixelRatio.get())};
-      return posterRef.current !== null && (await dispatch(createThunk(capture)));
+      return navigation.isFocused() && (await dispatch(createThunk(capture)));
     } finally {
       setRunningExport(null);
     }

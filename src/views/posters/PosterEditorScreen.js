@@ -1,7 +1,10 @@
 import {useDeferredValue, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSelector} from 'react-redux';
 
 import {SPACING} from '../../assets/dimensions';
+import {selectBookSummary} from '../../redux/books/selectors';
+import MissingBookScreen from '../books/MissingBookScreen';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import Screen from '../components/Screen';
@@ -20,14 +23,19 @@ const MIN_HEIGHT_FOR_FIXED_PREVIEW = 740;
 const PREVIEW_WIDTH_PER_WINDOW_HEIGHT = 0.3;
 
 const PosterEditorScreen = ({navigation, route}) => {
+  const {monthKey} = route.params;
   const windowHeight = useWindowDimensions().height;
-  const draft = usePosterDraft(route.params.monthKey);
+  const hasBook = useSelector(state => selectBookSummary(state, monthKey) !== null);
+  const draft = usePosterDraft(monthKey);
   const thumbnailContent = useDeferredValue(draft.content);
   const [posterStyle, setPosterStyle] = useState(POSTER_STYLES[0]);
   const [loadTracker] = useState(createLoadTracker);
   const posterRef = useRef(null);
   const scrollRef = useRef(null);
 
+  if (!hasBook) {
+    return <MissingBookScreen title="Make poster" />;
+  }
   if (draft.connections.length === 0) {
     return (
       <Screen title="Make poster">

@@ -9,6 +9,10 @@ import {selectPosterConnections, selectPosterSource} from '../../redux/posters/s
 export const usePosterDraft = monthKey => {
   const [options, setOptions] = useState(DEFAULT_POSTER_OPTIONS);
   const connections = useSelector(state => selectPosterConnections(state, monthKey));
+  // A notification can lead to a screen that hides the chosen person or deletes their moments.
+  if (options.connectionId && !connections.some(({id}) => id === options.connectionId)) {
+    setOptions(DEFAULT_POSTER_OPTIONS);
+  }
   const source = useSelector(state => selectPosterSource(state, monthKey, options.connectionId));
   const coverMediaId = useSelector(state => selectBookCover(state, monthKey)?.id);
   const content = useMemo(

@@ -3,6 +3,8 @@ import {Image} from 'react-native';
 
 import {DAY_MS} from '../../../src/domain/time';
 import {connectionChanged} from '../../../src/redux/connections/slice';
+import {deleteMoment} from '../../../src/redux/moments/thunks';
+import {routeRequested} from '../../../src/redux/session/slice';
 import {addLocationPoint, namePoint} from '../../../src/redux/places/thunks';
 import {createPhotoRow} from '../../factories/createClosedMoment';
 import {createTestApp} from '../../factories/createTestApp';
@@ -162,4 +164,35 @@ test('offers no poster when everyone in the month is hidden', async () => {
   await openEditor();
 
   expect(screen.getByText('Nothing to put on a poster')).toBeVisible();
+});
+
+test('returns to the default poster when the chosen person is hidden meanwhile', async () => {
+  addMomentWithPhotos(0);
+  app.addMoment({connectionId: await app.addConnection('Dad')});
+  await openEditor();
+  await press('Maya', 'radio');
+  await applyChange(app, () =>
+    app.dispatch(connectionChanged({connectionId, changes: {isHidden: true}})),
+  );
+
+  expect(queryPreviewText('1 h')).toHaveLength(1);
+});
+
+test('says so when the month loses its last moment', async () => {
+  const moment = addMomentWithPhotos(0);
+  await openEditor();
+  await applyChange(app, () => app.dispatch(deleteMoment(moment.id)));
+
+  expect(screen.getByText('Nothing here now')).toBeVisible();
+});
+
+test('shares nothing if another screen opens while the photos are loading', async () => {
+  addMomentWithPhotos(1);
+  await openEditor();
+  const [image] = listPreviewImages();
+  await press('Share');
+  await applyChange(app, () => app.dispatch(routeRequested({name: 'Badges'})));
+  await applyChange(app, () => fireEvent(image, 'loadEnd'));
+
+  expect(app.fakes.sharing.sharedItems).toEqual([]);
 });
