@@ -11,6 +11,7 @@ import {selectNewBadges} from '../../redux/badges/selectors';
 import {badgesCelebrated} from '../../redux/badges/slice';
 import {selectConnectionsById} from '../../redux/connections/selectors';
 import Text from '../components/Text';
+import Touchable from '../components/Touchable';
 import {useIsLocked} from '../hooks/useIsLocked';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {useServices} from '../hooks/useServices';
@@ -31,7 +32,7 @@ const describeBadges = (badges, connectionsById) => {
   };
 };
 
-/** Announces new badges briefly, once the user can see the app. It takes no touches. */
+/** Announces new badges briefly, once the user can see the app. A tap dismisses it. */
 const BadgeCelebration = () => {
   const styles = useStyles();
   const dispatch = useDispatch();
@@ -64,7 +65,11 @@ const BadgeCelebration = () => {
 
   return (
     <View style={[styles.frame, {top: insets.top + SPACING.sm}]}>
-      <View style={styles.card}>
+      <Touchable
+        label="Dismiss new badge"
+        onPress={() => dispatch(badgesCelebrated())}
+        style={styles.card}
+      >
         <Animated.View style={{transform: [{scale}]}}>
           <BadgeMedal badgeId={badgeId} isEarned />
         </Animated.View>
@@ -76,13 +81,13 @@ const BadgeCelebration = () => {
             {message}
           </Text>
         </View>
-      </View>
+      </Touchable>
     </View>
   );
 };
 
 const useStyles = createStylesHook(({colors}) => ({
-  frame: {position: 'absolute', left: SPACING.lg, right: SPACING.lg, pointerEvents: 'none'},
+  frame: {position: 'absolute', left: SPACING.lg, right: SPACING.lg},
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -42,3 +42,11 @@ test('a badge earned in the background is celebrated once, when the app is next 
 
   expect(screen.queryByText('First moment with Maya')).toBeNull();
 });
+
+test('a tap dismisses the celebration, which covers the header', async () => {
+  await renderApp(app);
+  await applyChange(app, () => app.stayTogether(connectionId, 3 * MINUTE_MS));
+  await press('Dismiss new badge');
+
+  expect(screen.queryByText('First moment with Maya')).toBeNull();
+});
