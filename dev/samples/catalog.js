@@ -30,6 +30,7 @@ const SUMMER = [6, 7, 8, 9];
 
 // `frequency` is the probability on a matching day, `hours` the start and the duration, and
 // `featuredDaysAgo` the days on which the activity is certain and has every kind of content.
+// `featuredScenes` replaces `scenes` on such a day, so that it differs from the weekly highlight.
 // Of the activities that overlap in time, a person attends the first.
 // prettier-ignore
 export const ACTIVITIES = [
@@ -46,7 +47,7 @@ export const ACTIVITIES = [
   },
   {
     people: ['Sam', 'Maya'], weekdays: [5, 6], frequency: 0.16, hours: [18.5, 3.5], featuredDaysAgo: [1, 364],
-    place: 'Harbor steps', scenes: ['lighthouse', 'harbor', 'cityNight'],
+    place: 'Harbor steps', scenes: ['lighthouse', 'harbor', 'cityNight'], featuredScenes: {1: ['harbor', 'cityNight']},
     notes: [
       'Walked to the end of the pier and missed the last tram. Worth it.',
       'She named every boat. My favorite was Gerald.',

@@ -8,6 +8,7 @@ import {EMPTY_PRESENCE} from '../../src/redux/presence/slice';
 import {encodePairingSecret, getPairingSecretName} from '../../src/storage/secrets';
 import {createCrypto} from '../phone/createCrypto';
 import {PEOPLE, PLACES} from './catalog';
+import {chooseCovers} from './chooseCovers';
 import {encodeClip, getSyntheticLevel} from './clips';
 import {listMorningOutings, listOutings} from './listOutings';
 
@@ -122,6 +123,7 @@ export const createSampleData = ({kind, ownerName, partnerName, nowMs, sceneBlob
   moments.sort((first, second) => first.startAt - second.startAt);
 
   const places = outings.filter(outing => outing.place).map(outing => createPlace(outing.place));
+  const momentsByMonth = {...Object.groupBy(moments, getMomentMonthKey)};
   const state = {
     profile: {
       id: deriveUuid(ownerName),
@@ -133,7 +135,8 @@ export const createSampleData = ({kind, ownerName, partnerName, nowMs, sceneBlob
     },
     connections: {},
     presence: {},
-    moments: {...Object.groupBy(moments, getMomentMonthKey)},
+    moments: momentsByMonth,
+    books: chooseCovers(momentsByMonth, files),
     places: Object.fromEntries(places.map(place => [place.id, place])),
   };
   const data = {state, secrets: {}, files};

@@ -1,10 +1,11 @@
-import {HOUR_MS, MINUTE_MS} from '../../src/domain/time';
+import {getMonthKey, HOUR_MS, MINUTE_MS} from '../../src/domain/time';
 import {ACTIVITIES, PEOPLE} from './catalog';
 import {createRandom} from './createRandom';
 
 const SEED = 3;
 const DAY_COUNT = 730;
 const DEFAULT_PHOTO_FREQUENCY = 0.25;
+const MIN_SCENE_INTERVAL_COUNT = 4;
 
 const getDayStart = (nowMs, daysAgo) => {
   const today = new Date(nowMs);
@@ -25,18 +26,20 @@ const haveConflict = (first, second) =>
   first.people.some(name => second.people.includes(name));
 
 const createOuting = (activity, date, daysAgo, random) => {
-  const {scenes, hours, photoFrequency = DEFAULT_PHOTO_FREQUENCY} = activity;
+  const {scenes, featuredScenes, hours, photoFrequency = DEFAULT_PHOTO_FREQUENCY} = activity;
   const isFeatured = isFeaturedOn(activity, daysAgo);
   const hasPhotos = isFeatured || random.chance(photoFrequency);
   const startAt = Math.round(date.getTime() + (hours[0] + random(-0.5, 0.5)) * HOUR_MS);
-  const someScenes = () => [...new Set([random.pick(scenes), random.pick(scenes), scenes[0]])];
+  const pickScenes = () => [...new Set([random.pick(scenes), random.pick(scenes), scenes[0]])];
   return {
     activity,
     isFeatured,
     people: activity.people.filter(name => isAvailable(name, daysAgo)),
     startAt,
     endAt: Math.round(startAt + hours[1] * random(0.7, 1.15) * HOUR_MS),
-    scenes: isFeatured ? scenes : someScenes().filter(scene => hasPhotos && scene),
+    scenes: isFeatured
+      ? (featuredScenes?.[daysAgo] ?? scenes)
+      : pickScenes().filter(scene => hasPhotos && scene),
     favorite: isFeatured || random.chance(hasPhotos ? 0.5 : 0.02),
     clipDurationMs:
       isFeatured || random.chance(hasPhotos ? 0.2 : 0) ? Math.round(random(4000, 10_000)) : null,
@@ -72,9 +75,27 @@ const assignNotes = (outings, notes) => {
     // Two noted outings in three are favorites with photos, so that most books have a cover.
     if (!outing.isFeatured && index % 3 !== 2) {
       outing.favorite = true;
+      outing.place = outing.activity.place;
       outing.scenes = outing.activity.scenes.slice(0, 1 + (index % 2));
     }
   });
+};
+
+/** Removes the scenes that Memories or a book would show twice. Featured outings keep theirs. */
+const removeRepeatedScenes = outings => {
+  const shownScenes = [];
+  for (const outing of outings) {
+    const monthKey = getMonthKey(outing.startAt, 0);
+    const usedNames = shownScenes
+      .filter((scene, index) => scene.monthKey === monthKey || index < MIN_SCENE_INTERVAL_COUNT)
+      .map(scene => scene.name);
+    if (!outing.isFeatured) {
+      outing.scenes = [...new Set([...outing.scenes, ...outing.activity.scenes])]
+        .filter(name => !usedNames.includes(name))
+        .slice(0, outing.scenes.length);
+    }
+    shownScenes.unshift(...outing.scenes.map(name => ({name, monthKey})));
+  }
 };
 
 /** Returns two years of everyone's outings before the day of `nowMs`, newest day first. */
@@ -87,6 +108,7 @@ export const listOutings = nowMs => {
     const matches = outings.filter(outing => outing.activity === activity);
     assignNotes(matches, activity.notes);
   }
+  removeRepeatedScenes(outings.filter(outing => outing.people.includes('Sam')));
   return outings;
 };
 
