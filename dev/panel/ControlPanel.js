@@ -26,6 +26,10 @@ const ControlPanel = ({preview}) => {
           <h1>Nearkeep preview</h1>
           <Clock preview={preview} format={{dateStyle: 'medium', timeStyle: 'short'}} />
         </header>
+        <p className="hint">
+          Press <b>Sample history</b> to see two years of use. Or set up both phones, open People
+          and Add connection on each, scan both ways, and press <b>+5 min</b>.
+        </p>
         <Choice
           label="Distance"
           options={DISTANCES}

@@ -1,9 +1,12 @@
+import Choice from './Choice';
 import Output from './Output';
 import PhoneSettings from './PhoneSettings';
 import {useStoreState} from './useStoreState';
 
+const SYSTEMS = {android: 'Android', ios: 'iOS'};
+
 const PhoneControls = ({phone}) => {
-  const {appMode, notifications, outputs} = useStoreState(phone);
+  const {appMode, os, notifications, outputs} = useStoreState(phone);
 
   return (
     <section className="card" aria-label={`Phone ${phone.id} controls`}>
@@ -21,6 +24,7 @@ const PhoneControls = ({phone}) => {
           Kill process
         </button>
       </div>
+      <Choice label="System" options={SYSTEMS} value={os} onChange={phone.setOs} />
       <PhoneSettings phone={phone} />
       <ul className="tray" aria-label="Notifications">
         {notifications.map(notification => (

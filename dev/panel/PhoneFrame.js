@@ -9,6 +9,7 @@ const PhoneFrame = ({preview, phone}) => {
 
   return (
     <section className="phone" aria-label={title}>
+      <h2>{title}</h2>
       <div className="screen" style={{width, height, colorScheme: isDark ? 'dark' : 'light'}}>
         {appMode !== 'killed' && <iframe name={phone.id} title={title} src="/phone/index.html" />}
         {appMode !== 'open' && (

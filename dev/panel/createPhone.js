@@ -35,12 +35,17 @@ const SAVED_DEFAULTS = {
  * One phone's operating system. `appMode` is 'open', 'background' (screens mounted), 'closed'
  * (screens unmounted, process running) or 'killed' (no process).
  */
-export const createPhone = ({id, os, medium}) => {
-  const store = createSavedStore(`phone${id}`, SAVED_DEFAULTS, {
-    appMode: 'open',
-    dialog: null,
-    outputs: [],
-  });
+export const createPhone = ({id, defaultOs, medium}) => {
+  const store = createSavedStore(
+    `phone${id}`,
+    {...SAVED_DEFAULTS, os: defaultOs},
+    {
+      appMode: 'open',
+      dialog: null,
+      outputs: [],
+    },
+  );
+  const {os} = store.getState();
   const tray = createTray(store);
   const system = createSimulatedPhone({
     medium,
@@ -91,6 +96,12 @@ export const createPhone = ({id, os, medium}) => {
     system,
     setState,
     setAppMode,
+
+    /** The simulator fixes a phone's system when it creates the phone, so this reloads the page. */
+    setOs: nextOs => {
+      store.setState({os: nextOs});
+      location.reload();
+    },
 
     startProcess: () => ({...system.startProcess(getAppState()), notifier: tray.notifier}),
     reportLaunch: app => launch.resolve(app),

@@ -40,7 +40,8 @@ export const createPreview = query => {
     flushMicrotasks: createMicrotaskFlusher(),
   });
   const medium = createMedium({scheduler, seed: RADIO_SEED});
-  const createPhoneById = id => createPhone({id, os: query.get(`os${id}`) ?? 'android', medium});
+  const createPhoneById = id =>
+    createPhone({id, defaultOs: query.get(`os${id}`) ?? 'android', medium});
   const phones = {A: createPhoneById('A'), B: createPhoneById('B')};
 
   // Each synchronization starts after the previous one, so that no interval is counted twice.

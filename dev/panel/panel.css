@@ -110,6 +110,16 @@ summary {
   }
 }
 
+.hint {
+  margin: 0;
+  color: var(--secondary-text);
+
+  b {
+    display: inline;
+    color: var(--text);
+  }
+}
+
 .row {
   display: flex;
   align-items: center;

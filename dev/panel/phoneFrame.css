@@ -1,8 +1,16 @@
 .phone {
+  position: relative;
+  margin-top: 18px;
   padding: 8px;
   border-radius: 44px;
   background: #221a18;
   box-shadow: 0 12px 32px #2b211e40;
+
+  > h2 {
+    position: absolute;
+    inset: -26px 0 auto;
+    text-align: center;
+  }
 }
 
 .screen {
