@@ -12,7 +12,7 @@ import {
   PRIVATE_TEXT,
   readSoleOrientation,
 } from '../factories/createImageBytes';
-import {createFakeFileStore} from '../fakes/createFakeFileStore';
+import {moveDocumentsDirectory} from '../fakes/moveDocumentsDirectory';
 
 const createPhotoRows = count => Array.from({length: count}, () => createPhotoRow());
 
@@ -61,11 +61,7 @@ test('finds a photo after the documents directory moves', async () => {
   const {app} = context;
   await importPhotos(context, [createJpeg()]);
   const expectedBytes = context.readMediaFile(context.getMoment().media[0]);
-  const movedStore = createFakeFileStore({rootDirectory: '/moved'});
-  const movePath = path => path.replace('/phone', '/moved');
-  app.fakes.fileStore.directories.forEach(path => movedStore.directories.add(movePath(path)));
-  app.fakes.fileStore.files.forEach((bytes, path) => movedStore.files.set(movePath(path), bytes));
-  app.fakes.fileStore = movedStore;
+  moveDocumentsDirectory(app.fakes);
   await app.launchApp();
   expect(context.readMediaFile(context.getMoment().media[0])).toEqual(expectedBytes);
 });

@@ -1,4 +1,7 @@
 import {badgesEarned} from '../../src/redux/badges/slice';
+import {connectionChanged} from '../../src/redux/connections/slice';
+import {momentSaved} from '../../src/redux/moments/slice';
+import {settingsChanged} from '../../src/redux/settings/slice';
 import {captureScreen} from '../browser/harness/captureScreen';
 import {openPreview} from '../browser/harness/openPreview';
 
@@ -37,10 +40,15 @@ test('a book without a photo', async () => {
   await captureScreen(phoneA, 'books-placeholder');
   await phoneA.getByRole('button', /October\s*2026/).click();
   await captureScreen(phoneA, 'book-placeholder');
+  await phoneA.pressButton('Choose cover');
+  await captureScreen(phoneA, 'book-cover-empty');
+  await phoneA.pressButton('Back to the book');
   await phoneA.pressButton('Make poster');
   await captureScreen(phoneA, 'poster-editor-locked');
   await phoneA.navigate('Badges');
   await captureScreen(phoneA, 'badges-locked');
+  await phoneA.navigate('YearReview', {year: '2026'});
+  await captureScreen(phoneA, 'year-review-first-day');
 });
 
 test('the poster editor', async () => {
@@ -50,6 +58,12 @@ test('the poster editor', async () => {
   await phoneA.getByRole('checkbox', 'Notes').click();
   await scrollDown(phoneA, 400);
   await captureScreen(phoneA, 'poster-editor-scrolled');
+  await phoneA.pressButton('Choose note');
+  await captureScreen(phoneA, 'poster-note-picker');
+  await phoneA.pressButton('Close');
+  await phoneA.setPermission('gallery', 'blocked');
+  await phoneA.pressButton('Save');
+  await captureScreen(phoneA, 'poster-gallery-refused');
 });
 
 test('the year in review and Badges', async () => {
@@ -58,6 +72,9 @@ test('the year in review and Badges', async () => {
   await captureScreen(phoneA, 'year-review');
   await scrollDown(phoneA, 1050);
   await captureScreen(phoneA, 'year-review-scrolled');
+  await phoneA.getByRole('button', /Little Owl Coffee/).click();
+  await captureScreen(phoneA, 'year-review-moment-choice');
+  await phoneA.pressButton('Close');
   await phoneA.navigate('Badges');
   await captureScreen(phoneA, 'badges');
 });
@@ -82,4 +99,30 @@ test('the empty states', async () => {
   await captureScreen(phoneA, 'books-empty');
   await phoneA.navigate('Badges');
   await captureScreen(phoneA, 'badges-empty');
+  await phoneA.navigate('Book', MONTH);
+  await captureScreen(phoneA, 'book-missing');
+});
+
+test('the largest text with the longest name and note', async () => {
+  const {phoneA} = await openPreview({data: 'sample'});
+  const {connections, moments} = await phoneA.getState();
+  for (const connectionId of Object.keys(connections)) {
+    const changes = {nickname: 'Wilhelmina Montgomery-Whitlock'};
+    await phoneA.dispatch(connectionChanged({connectionId, changes}));
+  }
+  const note = 'We walked the whole length of the harbor and back. '.repeat(10).slice(0, 500);
+  await phoneA.dispatch(momentSaved({moment: {...moments['2026-10'].at(-1), note}}));
+  await phoneA.dispatch(settingsChanged({textScale: 2}));
+
+  for (const [routeName, params] of [
+    ['Memories'],
+    ['Books'],
+    ['Book', MONTH],
+    ['PosterEditor', MONTH],
+    ['YearReview', {year: '2026'}],
+    ['Badges'],
+  ]) {
+    await phoneA.navigate(routeName, params);
+    await captureScreen(phoneA, `large-text-${routeName}`);
+  }
 });

@@ -1,11 +1,14 @@
 import {screen} from '@testing-library/react-native';
 
-import {addMonths} from '../../../src/domain/time';
+import {addMonths, MINUTE_MS} from '../../../src/domain/time';
 import {removeConnection} from '../../../src/redux/connections/thunks';
 import {deleteMoment} from '../../../src/redux/moments/thunks';
+import {addPhotos} from '../../../src/redux/media/photoThunks';
 import {addLocationPoint} from '../../../src/redux/places/thunks';
 import {createPhotoRow} from '../../factories/createClosedMoment';
+import {createJpeg} from '../../factories/createImageBytes';
 import {createTestApp} from '../../factories/createTestApp';
+import {moveDocumentsDirectory} from '../../fakes/moveDocumentsDirectory';
 import {applyChange, press, renderApp, typeText} from '../renderApp';
 
 let app;
@@ -75,6 +78,19 @@ test('chooses a cover, and goes back to the default', async () => {
   await press(/Default cover/, 'radio');
 
   expect(screen.queryByLabelText('Cover photo')).toBeNull();
+});
+
+test('loads the cover after the documents directory moves', async () => {
+  const moment = app.addMoment({connectionId, favorite: true});
+  app.fakes.photoPicker.nextPhotos = [createJpeg()];
+  await app.dispatch(addPhotos(moment.id, 'gallery'));
+  await app.advanceTime(MINUTE_MS);
+  moveDocumentsDirectory(app.fakes);
+  await app.launchApp();
+  await openBook();
+  const {uri} = screen.getByLabelText('Cover photo').props.source;
+
+  expect(app.fakes.fileStore.files.has(uri.replace('file://', ''))).toBe(true);
 });
 
 test('names a removed person whose moments were kept', async () => {
