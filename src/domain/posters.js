@@ -51,7 +51,7 @@ const suggestPhotos = (photos, coverMediaId) => {
 };
 
 /** Returns the chosen photos that `source` still has, in order, or else the suggestion. */
-export const resolvePhotos = ({photos}, {photoIds}, coverMediaId) =>
+const resolvePhotos = ({photos}, {photoIds}, coverMediaId) =>
   (
     photoIds?.flatMap(id => photos.find(photo => photo.media.id === id) ?? []) ??
     suggestPhotos(photos, coverMediaId)

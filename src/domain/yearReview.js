@@ -3,7 +3,7 @@ import {HOUR_MS} from './time';
 const MAX_FAVORITE_PHOTO_COUNT = 12;
 
 /** The least time together in a day for each heat level from 1. */
-export const HEAT_THRESHOLDS_MS = [0, HOUR_MS, 3 * HOUR_MS, 6 * HOUR_MS];
+const HEAT_THRESHOLDS_MS = [0, HOUR_MS, 3 * HOUR_MS, 6 * HOUR_MS];
 
 /** Returns 0 for a day without a moment, and up to the length of HEAT_THRESHOLDS_MS. */
 export const getHeatLevel = day =>

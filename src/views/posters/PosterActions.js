@@ -19,13 +19,14 @@ const PosterActions = ({posterRef, loadTracker}) => {
   // Each button ignores its own second tap. This also keeps the two exports from overlapping.
   const [runningExport, setRunningExport] = useState(null);
 
-  /** Resolves to the thunk's result, or to false if the user left while photos were loading. */
+  /** Resolves to the thunk's result, or to false if the user left or the app locked meanwhile. */
   const runExport = async (name, createThunk) => {
     setRunningExport(name);
     try {
       await loadTracker.waitUntilLoaded();
       const capture = {viewRef: posterRef, size: getExportSize(PixelRatio.get())};
-      return navigation.isFocused() && (await dispatch(createThunk(capture)));
+      const isVisible = navigation.isFocused() && posterRef.current !== null;
+      return isVisible && (await dispatch(createThunk(capture)));
     } finally {
       setRunningExport(null);
     }

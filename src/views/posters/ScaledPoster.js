@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useIsConcealed} from '../hooks/useIsConcealed';
 import {POSTER_HEIGHT, POSTER_WIDTH} from './posterLayout';
 
 /**
@@ -8,14 +9,17 @@ import {POSTER_HEIGHT, POSTER_WIDTH} from './posterLayout';
  * capture of it is the very view that the user sees, at full resolution.
  */
 const ScaledPoster = ({posterStyle: {Component}, content, width, posterRef}) => {
+  const isConcealed = useIsConcealed();
   const scale = width / POSTER_WIDTH;
 
   return (
     <View style={[styles.frame, {width, height: POSTER_HEIGHT * scale}]}>
       <View style={[styles.poster, styles.scaled, {transform: [{scale}]}]}>
-        <View ref={posterRef} collapsable={false} style={styles.poster}>
-          <Component content={content} />
-        </View>
+        {!isConcealed && (
+          <View ref={posterRef} collapsable={false} style={styles.poster}>
+            <Component content={content} />
+          </View>
+        )}
       </View>
     </View>
   );
