@@ -45,7 +45,7 @@ test('a badge earned in the background is celebrated once, when the app is next 
 
 test('a tap dismisses the celebration, which covers the header', async () => {
   await renderApp(app);
-  await applyChange(app, () => app.stayTogether(connectionId, 3 * MINUTE_MS));
+  await applyChange(app, () => app.stayTogether(connectionId, 2 * MINUTE_MS));
   await press('Dismiss new badge');
 
   expect(screen.queryByText('First moment with Maya')).toBeNull();
