@@ -1,9 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {AccessibilityInfo, BackHandler, Platform} from 'react-native';
+import {AccessibilityInfo, BackHandler, Image, Platform} from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
 
 import {SECOND_MS} from '../../../src/domain/time';
 import {enableAppLock} from '../../../src/redux/lock/thunks';
 import {toastShown} from '../../../src/redux/session/slice';
+import {createPhotoRow} from '../../factories/createClosedMoment';
 import {createTestApp} from '../../factories/createTestApp';
 import {advanceTime, applyChange, press, renderApp, typeText} from '../renderApp';
 
@@ -48,6 +50,47 @@ test('hides an open screen and its dialog after backgrounding', async () => {
   await press('Delete all data');
   await leaveAndReturn(app);
   expect(listReadableTexts()).toEqual(LOCK_TEXTS);
+});
+
+describe('behind the lock screen', () => {
+  const HIDDEN = {includeHiddenElements: true};
+
+  test('no name or note is rendered', async () => {
+    const {app, momentRoute} = await createProtectedApp();
+    await renderApp(app, momentRoute);
+    await leaveAndReturn(app);
+    expect(screen.queryAllByText(/Maya|Picnic|^M$/, HIDDEN)).toEqual([]);
+    expect(screen.queryByDisplayValue('Picnic', HIDDEN)).toBeNull();
+  });
+
+  test('no photo is rendered', async () => {
+    const {app} = await createProtectedApp();
+    app.addMoment({connectionId: await app.addConnection('Leo'), media: [createPhotoRow()]});
+    await renderApp(app, {name: 'Memories'});
+    expect(screen.UNSAFE_queryAllByType(Image)).not.toEqual([]);
+    await leaveAndReturn(app);
+    expect(screen.UNSAFE_queryAllByType(Image)).toEqual([]);
+  });
+
+  test('the pairing code is not rendered, and is unchanged after unlocking', async () => {
+    const {app} = await createProtectedApp();
+    await renderApp(app, {name: 'AddConnection'});
+    const expectedCode = screen.UNSAFE_getByType(QRCode).props.value;
+    await leaveAndReturn(app);
+    expect(screen.UNSAFE_queryByType(QRCode)).toBeNull();
+    await unlock(app);
+    expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(expectedCode);
+  });
+
+  test('a late edit from the keyboard does not change the note', async () => {
+    const {app, momentRoute} = await createProtectedApp();
+    await renderApp(app, momentRoute);
+    await leaveAndReturn(app);
+    const input = screen.getByDisplayValue('xxxxxx', HIDDEN);
+    await applyChange(app, () => input.props.onChangeText?.(`${input.props.value}!`));
+    await unlock(app);
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Picnic');
+  });
 });
 
 test('returns to the same screen with the typed note', async () => {
