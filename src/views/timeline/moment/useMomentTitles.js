@@ -9,9 +9,11 @@ export const useMomentTitles = moments => {
   const times = moments.some(moment => moment.state === 'open')
     ? `since ${formatTime(span.startAt, span.startOffsetMinutes)}`
     : formatTimeRange(span);
+  // A narrow header wraps between the date and the times, never before "PM".
+  const unbrokenTimes = times.replaceAll(' ', '\u00a0');
 
   return {
     title: `${formatDuration(span.durationMs)} with ${formatNameList(names)}`,
-    subtitle: `${formatDate(span.startAt, span.startOffsetMinutes)} · ${times}`,
+    subtitle: `${formatDate(span.startAt, span.startOffsetMinutes)} · ${unbrokenTimes}`,
   };
 };
