@@ -1,8 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {MIN_TOUCH_SIZE, SPACING} from '../../assets/dimensions';
+import {useGoBack} from '../hooks/useGoBack';
 import IconButton from './IconButton';
 import Text from './Text';
 
@@ -17,15 +17,8 @@ const Header = ({
   onBack,
   children,
 }) => {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
-
-  const goBack = () => {
-    // A second tap during the transition would also pop the previous screen.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  };
 
   return (
     <View style={[styles.header, {paddingTop: insets.top + SPACING.sm}]}>

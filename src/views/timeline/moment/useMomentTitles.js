@@ -9,8 +9,8 @@ export const useMomentTitles = moments => {
   const times = moments.some(moment => moment.state === 'open')
     ? `since ${formatTime(span.startAt, span.startOffsetMinutes)}`
     : formatTimeRange(span);
-  // A narrow header wraps between the date and the times, never before "PM".
-  const unbrokenTimes = times.replaceAll(' ', '\u00a0');
+  // A narrow header would otherwise wrap "PM" onto a line of its own.
+  const unbrokenTimes = times.replace(/ (?=[AP]M)/g, '\u00a0');
 
   return {
     title: `${formatDuration(span.durationMs)} with ${formatNameList(names)}`,
