@@ -82,11 +82,13 @@ test('treats a picked path without a file as unreadable', async () => {
 test('reports progress for each photo, and then ends the import', async () => {
   const context = await createAppWithMoment();
   const {app} = context;
-  const states = new Set();
-  app.store.subscribe(() => states.add(selectPhotoImport(app.getState())));
+  const states = [selectPhotoImport(app.getState())];
+  app.store.subscribe(() => states.push(selectPhotoImport(app.getState())));
   await importPhotos(context, [createJpeg(), createJpeg()]);
-  const counts = [...states].map(state => state && `${state.completedCount}/${state.totalCount}`);
-  expect(counts).toEqual(['0/2', '1/2', null]);
+  const counts = states
+    .filter((state, index) => state !== states[index - 1])
+    .map(state => state && `${state.completedCount}/${state.totalCount}`);
+  expect(counts).toEqual([null, '0/2', '1/2', null]);
 });
 
 test('refuses a second import while the first is storing its photos', async () => {
