@@ -66,7 +66,9 @@ const BadgeCelebration = () => {
   return (
     <View style={[styles.frame, {top: insets.top + SPACING.sm}]}>
       <Touchable
-        label="Dismiss new badge"
+        // A screen reader gets the announcement, and can still reach the header.
+        role="none"
+        accessible={false}
         onPress={() => dispatch(badgesCelebrated())}
         style={styles.card}
       >

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/domain/time';
 import {createTestApp} from '../../factories/createTestApp';
@@ -46,7 +46,7 @@ test('a badge earned in the background is celebrated once, when the app is next 
 test('a tap dismisses the celebration, which covers the header', async () => {
   await renderApp(app);
   await applyChange(app, () => app.stayTogether(connectionId, 2 * MINUTE_MS));
-  await press('Dismiss new badge');
+  fireEvent.press(screen.getByText('First moment with Maya'));
 
   expect(screen.queryByText('First moment with Maya')).toBeNull();
 });
