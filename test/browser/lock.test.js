@@ -84,6 +84,24 @@ test('Timeline keeps its scroll position through the lock', async () => {
   expect(await getCardTop()).toBe(expectedTop);
 });
 
+test('no name or photo stays in the document while locked', async () => {
+  const {phone} = await openProtectedApp({data: 'sample'});
+  for (const tabName of ['Timeline', 'Memories', 'People', 'Books']) {
+    await phone.openTab(tabName);
+  }
+  await phone
+    .getByRole('button', /September/)
+    .first()
+    .click();
+  await phone.pressButton('Make poster');
+  await phone.getByRole('group', 'Poster preview').waitFor();
+  await leaveAndReturn(phone);
+  await expectOnlyLockScreen(phone);
+
+  expect(await phone.frame.locator('body').textContent()).not.toMatch(/Maya|Sam|September|\d/);
+  expect(await phone.frame.locator('img').count()).toBe(0);
+});
+
 test('no content enters the document during a cold start', async () => {
   const {phone, page} = await openProtectedApp();
   await page.addInitScript(() => {
