@@ -1,6 +1,6 @@
 import {randomBytes, randomUUID} from 'node:crypto';
 import {formatPairingCode} from '../../src/domain/pairingCode';
-import {DAY_MS, SECOND_MS} from '../../src/domain/time';
+import {DAY_MS, MINUTE_MS, SECOND_MS} from '../../src/domain/time';
 import {connectionChanged} from '../../src/redux/connections/slice';
 import {settingsChanged} from '../../src/redux/settings/slice';
 import {captureScreen} from '../browser/harness/captureScreen';
@@ -72,8 +72,11 @@ test('a pending connection that expires', async () => {
   await captureScreen(phoneA, 'people-pending');
 
   await phoneA.getByRole('button', /Leo Pending/).click();
-  await phoneA.updateSettings({isBluetoothEnabled: false});
-  await advanceTime(DAY_MS);
+  await phoneA.evaluate(
+    ({system}, clockOffsetMs) => system.updateSettings({clockOffsetMs}),
+    DAY_MS,
+  );
+  await advanceTime(MINUTE_MS);
   await phoneA.getByText('This scan has expired').waitFor();
   await captureScreen(phoneA, 'pairing-expired');
 });

@@ -15,7 +15,7 @@ export const selectRecentGreetings = createSelector(
       .reverse(),
 );
 
-export const selectSayHiWaitMs = (state, connectionId, nowMs) =>
+const selectSayHiWaitMs = (state, connectionId, nowMs) =>
   getGreetingWaitMs(selectGreetings(state), {connectionId, direction: 'sent'}, nowMs);
 
 export const selectIsSendingHi = (state, connectionId) =>

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {MessageKind} from '../../../src/bluetooth/frames';
-import {MINUTE_MS} from '../../../src/domain/time';
+import {MINUTE_MS, SECOND_MS} from '../../../src/domain/time';
 import {settingsChanged} from '../../../src/redux/settings/slice';
 import {createMessagingApp} from '../../nearby/createMessagingApp';
 import {advanceTime, applyChange, press, renderApp} from '../renderApp';
@@ -39,6 +39,20 @@ test('lists a sent greeting and shows the wait', async () => {
   expect(screen.getByText('You said hi')).toBeVisible();
   expect(screen.getByText('You can say hi again in 4:00')).toBeVisible();
   expect(getSayHiButton()).toBeDisabled();
+});
+
+test('is enabled again in the second in which the wait ends', async () => {
+  const {app, connectionId} = await renderNearbyPerson();
+  acknowledgeMessages(app);
+  await advanceTime(app, 7 * SECOND_MS);
+  await press('Say hi');
+  await advanceTime(app, 5 * MINUTE_MS - SECOND_MS);
+  await applyChange(app, () => app.sightPeer(connectionId));
+  expect(getSayHiButton()).toBeDisabled();
+
+  await advanceTime(app, SECOND_MS);
+
+  expect(getSayHiButton()).toBeEnabled();
 });
 
 test('says "Not nearby anymore" when the greeting is not delivered', async () => {

@@ -2,13 +2,12 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {getRequestWaitMs, isRunning} from '../../../domain/finds';
 import {formatCountdown} from '../../../domain/format';
-import {SECOND_MS} from '../../../domain/time';
 import {selectCanExchangeMessages} from '../../../redux/detection/messageSelectors';
 import {requestFind, stopFind} from '../../../redux/finds/thunks';
 import Button from '../../components/Button';
 import Text from '../../components/Text';
 import {useGoBack} from '../../hooks/useGoBack';
-import {useNow} from '../../hooks/useNow';
+import {useWaitMs} from '../../hooks/useWaitMs';
 import FindAnswerButtons from './FindAnswerButtons';
 import FindCountdown from './FindCountdown';
 
@@ -16,7 +15,7 @@ const FindFooter = ({find}) => {
   const {connectionId} = find;
   const dispatch = useDispatch();
   const goBack = useGoBack();
-  const waitMs = getRequestWaitMs(find, useNow(SECOND_MS));
+  const waitMs = useWaitMs(nowMs => getRequestWaitMs(find, nowMs));
   const canExchange = useSelector(state => selectCanExchangeMessages(state, connectionId));
 
   if (find.isAwaitingUser) {

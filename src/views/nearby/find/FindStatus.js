@@ -23,7 +23,7 @@ const FindStatus = ({find}) => {
   const {height} = useWindowDimensions();
   const isShortWindow = useIsShortWindow();
   const isTextCramped = useIsTextCramped();
-  const nowMs = useNow(SECOND_MS);
+  const nowMs = useNow(find.state === 'active' ? SECOND_MS : undefined);
   const closeness = useSelector(state => selectCloseness(state, connectionId, nowMs));
   const {title, message} = describeFind(find, closeness, useConnectionName(connectionId));
   const ringsSize = isTextCramped

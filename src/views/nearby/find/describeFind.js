@@ -7,7 +7,7 @@ const describeCloseness = (closeness, name) =>
     searching: {title: 'Looking…', message: `Reaching ${name}’s phone.`},
     lost: {
       title: 'Signal lost',
-      message: `${name} is out of range, or their phone stopped answering. Try going back a little.`,
+      message: `${name} is out of range, or their phone stopped answering. Try going back.`,
     },
     far: {title: LEVEL_TITLES.far, message: 'In range, but some way off. Try another direction.'},
     near: {title: LEVEL_TITLES.near, message: 'Walk around slowly and watch it change.'},

@@ -3,7 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {SPACING} from '../../../assets/dimensions';
-import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
+import {getRemainingWaitMs} from '../../../domain/rateLimit';
+import {MINUTE_MS} from '../../../domain/time';
 import {cancelPairing} from '../../../redux/connections/pairingThunks';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -16,6 +17,7 @@ import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useNow} from '../../hooks/useNow';
 import {useServices} from '../../hooks/useServices';
 import {useToast} from '../../hooks/useToast';
+import {useWaitMs} from '../../hooks/useWaitMs';
 import {getWaitingText} from './getWaitingText';
 
 const SCAN_AGAIN_DELAY_MS = MINUTE_MS;
@@ -26,9 +28,10 @@ const WaitingPanel = ({connection, onScanAgain}) => {
   const showToast = useToast();
   const {detector} = useServices();
   const isShortWindow = useIsShortWindow();
-  const waitedMs = useNow(SECOND_MS) - connection.pairing.scannedAt;
-  const waitedMinuteCount = Math.floor(waitedMs / MINUTE_MS);
-  const canScanAgain = waitedMs >= SCAN_AGAIN_DELAY_MS;
+  const {scannedAt} = connection.pairing;
+  const waitedMinuteCount = Math.floor((useNow() - scannedAt) / MINUTE_MS);
+  const canScanAgain =
+    useWaitMs(nowMs => getRemainingWaitMs(scannedAt, SCAN_AGAIN_DELAY_MS, nowMs)) === 0;
   const waitingText = getWaitingText(connection);
 
   // Low-latency scanning lapses unless it is renewed.
