@@ -1,3 +1,4 @@
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../src/domain/time';
 import {createMedium} from '../../test/simulation/createMedium';
 import {createScheduler} from '../../test/simulation/createScheduler';
 import {createSampleData} from '../samples/createSampleData';
@@ -8,6 +9,12 @@ import {createSavedStore} from './createSavedStore';
 const TICK_INTERVAL_MS = 100;
 const RADIO_SEED = 1;
 const OWNER_NAMES = {A: ['Sam', 'Maya'], B: ['Maya', 'Sam']};
+
+// Simulating and rendering every sighting of a day takes minutes. In a long skip the phones are
+// therefore in range for only a part of each interval, whose gap is too short to end a moment.
+const MIN_SAMPLED_SKIP_MS = HOUR_MS;
+const SAMPLE_INTERVAL_MS = 8 * MINUTE_MS;
+const SAMPLE_DURATION_MS = 20 * SECOND_MS;
 
 // Unlike setTimeout, a message is not delayed by 4 ms.
 const createMicrotaskFlusher = () => {
@@ -64,9 +71,29 @@ export const createPreview = query => {
     }
   };
 
-  const setDistance = distance => {
+  const setRadioDistance = distance =>
     medium.setDistance(phones.A.system, phones.B.system, distance);
+
+  const setDistance = distance => {
+    setRadioDistance(distance);
     store.setState({distance});
+  };
+
+  const skipTime = durationMs => {
+    store.setState({clockOffsetMs: store.getState().clockOffsetMs + durationMs});
+    return synchronizeClock();
+  };
+
+  const skipTimeWithSampling = async durationMs => {
+    let remainingMs = durationMs;
+    while (remainingMs > SAMPLE_INTERVAL_MS + SAMPLE_DURATION_MS) {
+      await skipTime(SAMPLE_DURATION_MS);
+      setRadioDistance('outOfRange');
+      await skipTime(SAMPLE_INTERVAL_MS - SAMPLE_DURATION_MS);
+      setRadioDistance(store.getState().distance);
+      remainingMs -= SAMPLE_INTERVAL_MS;
+    }
+    await skipTime(remainingMs);
   };
 
   const loadData = async kind => {
@@ -98,9 +125,8 @@ export const createPreview = query => {
     getTimeMs: scheduler.now,
     loadData: kind => runTask(() => loadData(kind)),
     advanceTime: durationMs =>
-      runTask(() => {
-        store.setState({clockOffsetMs: store.getState().clockOffsetMs + durationMs});
-        return synchronizeClock();
-      }),
+      runTask(() =>
+        durationMs < MIN_SAMPLED_SKIP_MS ? skipTime(durationMs) : skipTimeWithSampling(durationMs),
+      ),
   };
 };

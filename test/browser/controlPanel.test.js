@@ -1,4 +1,4 @@
-import {MINUTE_MS, SECOND_MS} from '../../src/domain/time';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../src/domain/time';
 import {openNearbyPair} from './harness/openNearbyPair';
 import {openPreview} from './harness/openPreview';
 
@@ -83,4 +83,19 @@ test('a location is added only while Location is On', async () => {
 
   await phone.getByRole('button', 'Name place').waitFor();
   expect((await phone.getState()).moments['2026-10'][0].points).toHaveLength(1);
+});
+
+test.each(['android', 'ios'])('a skipped hour in range is one whole moment on %s', async os => {
+  const {phoneA, advanceTime} = await openPreview({
+    data: 'paired',
+    distance: 'near',
+    osA: os,
+    osB: os,
+  });
+
+  await advanceTime(HOUR_MS);
+
+  const moments = (await phoneA.getState()).moments['2026-10'];
+  expect(moments).toHaveLength(1);
+  expect(moments[0].lastSeenAt - moments[0].startAt).toBeGreaterThan(58 * MINUTE_MS);
 });
