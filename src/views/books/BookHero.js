@@ -34,7 +34,6 @@ const BookHero = ({monthKey, people, height}) => {
   const connectionsById = useSelector(selectConnectionsById);
   const names = people.map(({connectionId}) => getConnectionName(connectionsById[connectionId]));
   const placeholder = getPlaceholderColors(monthKey);
-  const TitleContainer = cover ? TextScrim : View;
 
   return (
     <View style={[styles.hero, {minHeight: height, paddingTop, backgroundColor: placeholder.dark}]}>
@@ -53,7 +52,7 @@ const BookHero = ({monthKey, people, height}) => {
           />
         </View>
       )}
-      <TitleContainer>
+      <TextScrim isEnabled={cover !== null}>
         <View style={styles.titles}>
           <Text role="heading" aria-level={1} variant="title" color="white">
             {formatMonth(monthKey)}
@@ -63,7 +62,7 @@ const BookHero = ({monthKey, people, height}) => {
           </Text>
         </View>
         <View style={styles.sheetTop} />
-      </TitleContainer>
+      </TextScrim>
     </View>
   );
 };

@@ -42,7 +42,7 @@ const BookScreen = ({route}) => {
   const collapseOffset = Math.max(SPACING.lg, heroHeight - insets.top - COLLAPSED_HERO_HEIGHT);
 
   return (
-    <View style={[styles.screen, {paddingBottom: insets.bottom}]}>
+    <View style={styles.screen}>
       <View style={[styles.bar, isHeroCollapsed && styles.solidBar]}>
         <Header title={isHeroCollapsed && formatMonth(monthKey)} />
       </View>
@@ -67,7 +67,7 @@ const BookScreen = ({route}) => {
         // Pulling the hero down would put the white back button on the light background.
         bounces={false}
         maintainVisibleContentPosition={{disabled: true}}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[styles.list, {paddingBottom: SPACING.lg + insets.bottom}]}
       />
       <MomentChoiceSheet {...sheetProps} />
     </View>
@@ -77,7 +77,7 @@ const BookScreen = ({route}) => {
 const useStyles = createStylesHook(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.background},
   bar: {position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1},
-  list: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg},
+  list: {paddingHorizontal: SPACING.lg},
   solidBar: {backgroundColor: colors.header},
 }));
 

@@ -22,9 +22,10 @@ const BookTile = ({monthKey}) => {
     return null;
   }
   const placeholder = getPlaceholderColors(monthKey);
-  const TitleContainer = cover ? TextScrim : View;
   const titleStyle = {color: cover ? BRAND_COLORS.white : placeholder.text};
-  const caption = `${formatCount(summary.momentCount, 'moment')} · ${formatTotalDuration(summary.durationMs)}`;
+  // With large text the caption wraps, and the unit stays with its number.
+  const duration = formatTotalDuration(summary.durationMs).replaceAll(' ', '\u00a0');
+  const caption = `${formatCount(summary.momentCount, 'moment')} · ${duration}`;
 
   return (
     <Touchable onPress={() => navigation.navigate('Book', {monthKey})} style={styles.tile}>
@@ -37,14 +38,14 @@ const BookTile = ({monthKey}) => {
           </View>
         )}
         <View style={styles.spine} />
-        <TitleContainer style={styles.title}>
+        <TextScrim isEnabled={cover !== null} style={styles.title}>
           <Text variant="heading" maxScale={1} numberOfLines={1} style={titleStyle}>
             {formatMonth(monthKey, 'name')}
           </Text>
           <Text variant="caption" maxScale={1.3} style={titleStyle}>
             {formatMonth(monthKey, 'year')}
           </Text>
-        </TitleContainer>
+        </TextScrim>
       </View>
       <Text variant="caption" color="secondaryText" maxScale={1.6}>
         {caption}

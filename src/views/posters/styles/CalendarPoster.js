@@ -23,16 +23,14 @@ const formatSubtitle = ({stats, names}) => {
 };
 
 /** A day holds one photo, and without stats a photo has no day. */
-const listDayPhotos = photos =>
-  photos.filter(
-    photo => photo.dayKey && photo === photos.find(item => item.dayKey === photo.dayKey),
-  );
+const canFitInDays = photos =>
+  new Set(photos.map(photo => photo.dayKey).filter(Boolean)).size === photos.length;
 
 const CalendarPoster = ({content}) => {
   const {monthKey, note, photos, stats} = content;
   const subtitle = formatSubtitle(content);
-  const dayPhotos = photos.length > MAX_LARGE_PHOTO_COUNT ? listDayPhotos(photos) : [];
-  const stripPhotos = photos.filter(photo => !dayPhotos.includes(photo));
+  const arePhotosInDays = photos.length > MAX_LARGE_PHOTO_COUNT && canFitInDays(photos);
+  const stripPhotos = arePhotosInDays ? [] : photos;
   const isBlank = photos.length === 0 && stats === null;
   const isStripLarge = stripPhotos.length <= MAX_LARGE_PHOTO_COUNT;
   // Above a note, a full-width photo would be cropped to a sliver.
@@ -54,7 +52,7 @@ const CalendarPoster = ({content}) => {
         <CalendarPosterGrid
           monthKey={monthKey}
           dayKeys={stats?.dayKeys ?? []}
-          photos={dayPhotos}
+          photos={arePhotosInDays ? photos : []}
           colors={COLORS}
         />
         {(stripPhotos.length > 0 || isBlank) && (

@@ -16,7 +16,8 @@ const COLORS = {paper: '#140C1C', ink: '#FFFFFF'};
 const CoverPoster = ({content}) => {
   const {monthKey, names, photos} = content;
   const [coverPhoto, ...otherPhotos] = photos;
-  const background = coverPhoto ? (
+  const hasPhoto = photos.length > 0;
+  const background = hasPhoto ? (
     <PosterPhoto media={coverPhoto.media} />
   ) : (
     <Landscape monthKey={monthKey} isNight />
@@ -24,7 +25,7 @@ const CoverPoster = ({content}) => {
 
   return (
     <PosterPage color={COLORS.paper} background={background} margin={0}>
-      <TextScrim edge="top" style={styles.heading}>
+      <TextScrim edge="top" isEnabled={hasPhoto} style={styles.heading}>
         <PosterText variant="display" color={COLORS.ink}>
           {formatMonth(monthKey, 'name')}
         </PosterText>
@@ -42,13 +43,9 @@ const CoverPoster = ({content}) => {
           </View>
         ))}
       </View>
-      {hasFooterText(content) ? (
-        <TextScrim style={styles.footer}>
-          <PosterFooter content={content} color={COLORS.ink} />
-        </TextScrim>
-      ) : (
-        <View style={styles.footer} />
-      )}
+      <TextScrim isEnabled={hasPhoto && hasFooterText(content)} style={styles.footer}>
+        <PosterFooter content={content} color={COLORS.ink} />
+      </TextScrim>
     </PosterPage>
   );
 };
