@@ -1,4 +1,4 @@
-const LABELS = {share: 'Shared', document: 'File', gallery: 'Gallery', link: 'Link'};
+const LABELS = {share: 'Share sheet', document: 'File', gallery: 'Gallery', link: 'Link'};
 
 /** Something that leaves the app: a text, or a file that can be downloaded. */
 const Output = ({output: {kind, text, fileName, url}}) => (
