@@ -7,6 +7,7 @@ const listSecrets = app => [...app.fakes.secretStore.entries.values()];
 test.each([
   ['seven characters', '1234567', '1234567', 'PASSPHRASE_TOO_SHORT'],
   ['four emoji', '🌊🌊🌊🌊', '🌊🌊🌊🌊', 'PASSPHRASE_TOO_SHORT'],
+  ['seven characters and spaces', ' 1234567 ', ' 1234567 ', 'PASSPHRASE_TOO_SHORT'],
   ['a different confirmation', '12345678', '12345679', 'PASSPHRASE_MISMATCH'],
 ])('refuses a passphrase with %s', async (title, passphrase, confirmation, code) => {
   const app = await createBackupApp();
@@ -19,6 +20,16 @@ test('stores nothing if the drive refuses the login', async () => {
   await expect(connection).rejects.toMatchObject({code: 'LOGIN_REFUSED'});
   expect(selectDrive(app.getState())).toBeNull();
   expect(listSecrets(app)).not.toContain('wrong');
+});
+
+test.each([
+  ['was pasted with white space around it', 'drive-password', ' drive-password\n'],
+  ['really ends with a space', 'drive-password ', 'drive-password '],
+])('backs up with a password that %s', async (title, actualPassword, password) => {
+  const {app, drive} = await createAppWithHistory();
+  drive.login.password = actualPassword;
+  await app.dispatch(connectDrive({...drive.login, password}));
+  expect(await backUp(app)).toBeNull();
 });
 
 test('sends nothing to an http address', async () => {

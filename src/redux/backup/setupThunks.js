@@ -52,19 +52,37 @@ const parseLogin = ({address, username, password}) => {
   return {url, username: username.trim(), password};
 };
 
+/**
+ * Resolves to the form of `login.password` that the drive accepts. White space around a password
+ * usually comes from pasting, but can be part of it.
+ */
+const findAcceptedPassword = async ({fetch, clock, signal}, login) => {
+  for (const password of new Set([login.password.trim(), login.password])) {
+    try {
+      await createWebDavTarget({fetch, clock, signal, ...login, password}).checkAccess();
+      return password;
+    } catch (error) {
+      if (error.code !== 'UNAUTHORIZED') {
+        throw error;
+      }
+    }
+  }
+  // UNAUTHORIZED would ask the user to reconnect, which is what they are doing.
+  throw new CodedError('LOGIN_REFUSED', 'The drive refused username and password');
+};
+
 /** Checks `{address, username, password}`, as typed, with the drive, and stores it if accepted. */
 export const connectDrive = typedLogin =>
-  runOperation('setup', async ({fetch, clock, crypto, storage, signal}, dispatch) => {
-    const {url, username, password} = parseLogin(typedLogin);
-    const target = createWebDavTarget({fetch, clock, url, username, password, signal});
-    await target.checkAccess().catch(error => {
-      // UNAUTHORIZED asks the user to reconnect, which is what they are doing.
-      throw error.code === 'UNAUTHORIZED' ? new CodedError('LOGIN_REFUSED', error.message) : error;
-    });
+  runOperation('setup', async (context, dispatch) => {
+    const {crypto, storage, signal} = context;
+    const login = parseLogin(typedLogin);
+    const password = await findAcceptedPassword(context, login);
     const secretName = `drivePassword.${crypto.randomUuid()}`;
     await storage.addSecret(secretName, password);
     throwIfCanceled(signal);
-    await dispatch(replaceSecrets(driveConnected({url, username, secretName})));
+    await dispatch(
+      replaceSecrets(driveConnected({url: login.url, username: login.username, secretName})),
+    );
   });
 
 export const disconnectDrive = () =>
