@@ -16,7 +16,7 @@ export const LinkOutcome = {
   COMPLETED: 'completed',
   NO_MATCH: 'noMatch',
   FAILED: 'failed',
-  CANCELLED: 'cancelled',
+  CANCELED: 'canceled',
 };
 
 const CHALLENGE_TIMEOUT_MS = 2 * SECOND_MS;

@@ -35,7 +35,7 @@ export const createLinkPolicy = (context, {advertiser, scanner, isMeasuringRssi}
     const link = records.get(pendingConnects.get(connectionId)?.address)?.link;
     pendingConnects.delete(connectionId);
     if (link?.state === LinkState.CONNECTING) {
-      link.close(LinkOutcome.CANCELLED);
+      link.close(LinkOutcome.CANCELED);
     }
   };
 
@@ -125,7 +125,7 @@ export const createLinkPolicy = (context, {advertiser, scanner, isMeasuringRssi}
 
   const removePeers = matchesKey => {
     pendingConnects.forEach(({key}) => matchesKey(key) && cancelPendingConnect(key.connectionId));
-    listLinks(matchesKey).forEach(link => link.close(LinkOutcome.CANCELLED));
+    listLinks(matchesKey).forEach(link => link.close(LinkOutcome.CANCELED));
     addressCache.removePeers(matchesKey);
   };
 
@@ -175,7 +175,7 @@ export const createLinkPolicy = (context, {advertiser, scanner, isMeasuringRssi}
 
     reset: () => {
       removePeers(() => true);
-      listRecords().forEach(({link}) => link.close(LinkOutcome.CANCELLED));
+      listRecords().forEach(({link}) => link.close(LinkOutcome.CANCELED));
       addressCache.clear();
     },
   };

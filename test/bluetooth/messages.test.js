@@ -68,7 +68,7 @@ test('a queued message arrives with its countdown reduced by the wait', async ()
   );
 });
 
-test('cancelling one kind leaves the other messages queued', async () => {
+test('canceling one kind leaves the other messages queued', async () => {
   const {nodeA, nodeB, advanceTime} = await createDetectorPair();
   const deliveries = [nodeA.send(MessageKind.FIND_REQUEST), nodeA.send(MessageKind.HI)];
   nodeA.detector.cancelMessages({connectionId: CONNECTION_ID, kinds: [MessageKind.FIND_REQUEST]});
