@@ -89,6 +89,7 @@ export const backUpToDrive = async context => {
   const {target, cipher} = context;
   const directory = openDriveDirectory(target, cipher.backupKey.saltHex);
 
+  // This request goes alone, because servers lock an account after several with a wrong password.
   const commitNames = await directory.listCommitNames();
   const inspection = Promise.all([
     directory.listChunkSizes(),

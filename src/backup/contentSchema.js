@@ -85,6 +85,7 @@ const slicesSchema = z.looseObject({
   settings: z.looseObject({
     colorScheme: z.enum(['system', 'light', 'dark']),
     textScale: z.number().min(0.5).max(4),
+    appLockEnabled: z.boolean(),
   }),
   connections: createTableSchema(connectionSchema),
   presence: z.record(idSchema, z.looseObject({lastSeenAt: timeSchema.nullable()})),

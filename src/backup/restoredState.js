@@ -33,9 +33,13 @@ export const createRestoredState = ({state, secrets}, currentState, removedConne
 
   return {
     ...pickBackedUpSlices(state),
-    // A new phone still has to ask for its permissions, and may have no passcode for the app lock.
+    // A new phone still has to ask for its permissions.
     profile: {...state.profile, isOnboarded: currentState.profile?.isOnboarded ?? false},
-    settings: {...state.settings, appLockEnabled: currentState.settings.appLockEnabled},
+    settings: {
+      ...state.settings,
+      // Turning the app lock off takes authentication, which a restore does not ask for.
+      appLockEnabled: state.settings.appLockEnabled || currentState.settings.appLockEnabled,
+    },
     connections: Object.fromEntries(connections.map(connection => [connection.id, connection])),
     presence: mapValues(state.presence, presence => ({
       ...presence,

@@ -12,7 +12,7 @@ const decodeFile = (file, passphrase) => {
   const header = file.subarray(0, 40);
   const salt = header.subarray(16, 32);
   const rootKey = pbkdf2Sync(
-    passphrase.normalize('NFKC'),
+    passphrase.normalize('NFKC').trim().replace(/[‘’]/g, "'").replace(/[“”]/g, '"'),
     salt,
     header.readUInt32BE(12),
     32,

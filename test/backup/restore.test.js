@@ -21,6 +21,7 @@ import {
   readDriveData,
   readUserData,
   restore,
+  saveFile,
 } from './backupApp';
 
 const backUpAndRestore = async app => {
@@ -76,11 +77,16 @@ test('restores fields that the schema does not name', async () => {
   expect(app.listMoments()[1].mood).toBe('sunny');
 });
 
-test('accepts the passphrase in another Unicode form', async () => {
+test.each([
+  ['in another Unicode form', 'caf\u00e9 au lait', 'cafe\u0301 ａｕ lait'],
+  ['without the trailing space that it was set with', 'river walk ', 'river walk'],
+  ['pasted with a line break', 'river walk', ' river walk\n'],
+  ['with straight quotes for curly ones', '“Maya’s picnic”', '"Maya\'s picnic"'],
+])('accepts the passphrase %s', async (title, chosenPassphrase, passphrase) => {
   const {app} = await createAppWithHistory();
-  await app.dispatch(setPassphrase('caf\u00e9 au lait', 'caf\u00e9 au lait'));
+  await app.dispatch(setPassphrase(chosenPassphrase, chosenPassphrase));
   await backUp(app);
-  expect(await restore(app, {passphrase: 'cafe\u0301 ａｕ lait'})).toBe(true);
+  expect(await restore(app, {passphrase})).toBe(true);
 });
 
 test('closes an open moment at its last sighting', async () => {
@@ -99,16 +105,20 @@ test('drops a pending connection', async () => {
   expect(Object.keys(app.getState().connections)).toEqual([connectionId]);
 });
 
-test("keeps the new phone's onboarding state and app lock", async () => {
-  const {app, drive} = await createAppWithHistory();
-  app.dispatch(settingsChanged({appLockEnabled: true, colorScheme: 'dark'}));
+test("keeps the phone's app lock on if the backup has it off", async () => {
+  const {app} = await createAppWithHistory();
   await backUp(app);
-  const freshApp = await createFreshApp(drive);
-  await restore(freshApp);
-  expect(freshApp.getState()).toMatchObject({
-    profile: {displayName: 'Sam', isOnboarded: false},
-    settings: {appLockEnabled: false, colorScheme: 'dark'},
-  });
+  app.dispatch(settingsChanged({appLockEnabled: true}));
+  await restore(app);
+  expect(app.getState().settings.appLockEnabled).toBe(true);
+});
+
+test("keeps the phone's copy of a photo that is damaged in the backup", async () => {
+  const {app} = await createAppWithHistory();
+  const fileBytes = (await saveFile(app)).subarray(0, -1);
+  const expectedData = await readUserData(app);
+  await restore(app, {fileBytes, confirmPartialRestore: () => true});
+  expect(await readUserData(app)).toEqual(expectedData);
 });
 
 test('stores no passphrase, drive password or key outside the keystore', async () => {

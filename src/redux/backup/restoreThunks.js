@@ -1,6 +1,7 @@
 import {openBackupFile, readFileHeader} from '../../backup/backupFile';
 import {throwIfCanceled} from '../../backup/cancellation';
 import {findDriveBackups} from '../../backup/findDriveBackups';
+import {keepLocalMedia} from '../../backup/keepLocalMedia';
 import {omitMedia} from '../../backup/media';
 import {extractMedia, readContent} from '../../backup/readArchive';
 import {resumeConnection} from '../connections/thunks';
@@ -63,7 +64,8 @@ export const restoreBackup = (backup, {confirmReplacement, confirmPartialRestore
       if (damagedIds.size > 0 && !(await confirmPartialRestore(damagedIds.size))) {
         return false;
       }
-      const content = {state: omitMedia(state, damagedIds), secrets};
+      const lostIds = await keepLocalMedia(context, {state, damagedIds}, generation.getMediaPath);
+      const content = {state: omitMedia(state, lostIds), secrets};
       const restoredState = await stageState(context, generation, {backup, content}, getState());
       throwIfCanceled(signal);
       await dispatch(replaceAllData(generation, restoredState));

@@ -87,7 +87,7 @@ const BackupChoiceStep = ({backups}) => {
           closesOnBackdrop={false}
           icon="image-broken-variant"
           title={`${formatMediaCount(partialRestore.subject)} can’t be restored`}
-          message="That part of the backup is damaged or cut short. All moments and notes are fine, and nothing on this phone has changed yet."
+          message={`That part of the backup is damaged or cut short. All moments and notes are fine.${hasData ? ' Where this phone still has the original, it’s kept.' : ''}`}
           confirmTitle="Restore the rest"
           onConfirm={() => partialRestore.answer(true)}
           onCancel={() => partialRestore.answer(false)}

@@ -12,7 +12,7 @@ const FileBackupCard = () => {
     <DestinationCard
       icon="file-lock-outline"
       title="iCloud Drive, Google Drive or Files"
-      subtitle="One encrypted file, kept off this phone"
+      subtitle="One encrypted file to keep off this phone"
     >
       <FailureBanner failure={failure} />
       <BackUpButton
