@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {enableAppLock} from '../../../src/redux/lock/thunks';
 import {
   backUp,
   createAppWithHistory,
@@ -48,6 +49,21 @@ test('a fresh install restores a file, asks for permissions and ends with the pe
 
   expect(screen.getByRole('heading', {name: 'Timeline'})).toBeVisible();
   expect(app.getState().connections[connectionId].state).toBe('active');
+});
+
+test('a backup with the app lock on locks a fresh install, which continues once unlocked', async () => {
+  const {app: oldApp} = await createAppWithHistory();
+  await oldApp.dispatch(enableAppLock());
+  const app = await openFileOnFreshInstall(await saveFile(oldApp));
+  app.fakes.authenticator.isUserAccepted = false;
+  await unlockBackup();
+
+  await press('Restore this backup');
+  expect(await screen.findByText('Nearkeep is locked')).toBeVisible();
+
+  app.fakes.authenticator.isUserAccepted = true;
+  await press('Unlock');
+  expect(screen.getByRole('button', {name: 'Continue'})).toBeVisible();
 });
 
 test('a relaunch returns to the choice of people, and an unchecked person stays paused', async () => {
