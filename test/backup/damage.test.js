@@ -6,6 +6,7 @@ import {
   createFreshApp,
   listChunkNames,
   listCommitNames,
+  readDriveData,
   readUserData,
   restore,
 } from './backupApp';
@@ -23,7 +24,7 @@ describe('on the drive', () => {
     const findName = chunk => listChunkNames(drive).find(name => name.endsWith(chunk.name));
     const photoNames = photos.map(row => listChunks(cipher, row).map(findName));
     const shardNames = listChunkNames(drive).filter(name => !photoNames.flat().includes(name));
-    return {drive, photos, photoNames, shardNames, freshApp: await createFreshApp(drive)};
+    return {app, drive, photos, photoNames, shardNames, freshApp: await createFreshApp(drive)};
   };
 
   const flipBit = (drive, name, offset = 60) => (drive.blobs.get(name).bytes[offset] ^= 1);
@@ -32,6 +33,17 @@ describe('on the drive', () => {
     const firstBlob = blobs.get(firstName);
     blobs.set(firstName, blobs.get(secondName)).set(secondName, firstBlob);
   };
+
+  test('the backup after a restore replaces a changed chunk of a file that the phone has', async () => {
+    const {app, drive, photoNames} = await createBackup();
+    const {mediaHashes} = await readUserData(app);
+    flipBit(drive, photoNames[0][1]);
+
+    await restore(app, {confirmPartialRestore: () => true});
+    await backUp(app);
+
+    expect((await readDriveData(drive)).mediaHashes).toEqual(mediaHashes);
+  });
 
   test.each([
     ['changed', 1, (drive, [first]) => flipBit(drive, first[1])],

@@ -64,7 +64,11 @@ export const restoreBackup = (backup, {confirmReplacement, confirmPartialRestore
       if (damagedIds.size > 0 && !(await confirmPartialRestore(damagedIds.size))) {
         return false;
       }
-      const lostIds = await keepLocalMedia(context, {state, damagedIds}, generation.getMediaPath);
+      const lostIds = await keepLocalMedia(
+        context,
+        {backup, state, damagedIds},
+        generation.getMediaPath,
+      );
       const content = {state: omitMedia(state, lostIds), secrets};
       const restoredState = await stageState(context, generation, {backup, content}, getState());
       throwIfCanceled(signal);
