@@ -43,6 +43,20 @@ test('withdraws the notification of a deleted moment', async () => {
   expect(listNotifications()).toMatchObject([{isWithdrawn: true}]);
 });
 
+test('withdraws the notification of a moment that is deleted after it ended', async () => {
+  await app.stayTogether(maya, 5 * MINUTE_MS);
+  await app.advanceTime(HOUR_MS);
+  await app.dispatch(deleteMoment(app.listMoments()[0].id));
+  expect(listNotifications()).toMatchObject([{isWithdrawn: true}]);
+});
+
+test('keeps the group notification when its first moment is deleted', async () => {
+  await app.stayTogether(maya, 5 * MINUTE_MS);
+  app.sightPeer(dad);
+  await app.dispatch(deleteMoment(app.listMoments()[0].id));
+  expect(listNotifications()).toMatchObject([{title: 'Together with Dad', isWithdrawn: false}]);
+});
+
 test('names a group in one notification with one alert', async () => {
   await app.stayTogether(maya, 5 * MINUTE_MS);
   app.sightPeer(dad);

@@ -1,5 +1,6 @@
 import {CodedError} from '../../domain/CodedError';
 import {exceedsLength, MAX_NOTE_LENGTH} from '../../domain/text';
+import {cancelMomentNotifications} from '../notifications/momentThunks';
 import {releaseDeletedMoment} from '../presence/thunks';
 import {selectMoment} from './selectors';
 import {momentSaved, momentsRemoved} from './slice';
@@ -32,6 +33,7 @@ export const removeMoments =
   moments =>
   (dispatch, getState, {storage}) => {
     dispatch(momentsRemoved(moments));
+    dispatch(cancelMomentNotifications(moments));
     const fileNames = moments.flatMap(moment => moment.media.map(row => row.fileName));
     return storage.deleteAfterWrite({fileNames});
   };

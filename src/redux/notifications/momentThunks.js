@@ -12,6 +12,11 @@ import {cancelNotification, showNotification} from './thunks';
 // People who arrive within this time of one another share a notification.
 const GROUP_WINDOW_MS = 30 * MINUTE_MS;
 
+// Android shows at most this many notifications of one app.
+const MAX_TRAY_COUNT = 50;
+
+const getOwnNotificationId = moment => `moment-${moment.id}`;
+
 const selectNotificationId = (state, moment) =>
   selectPresence(state, moment.connectionId).notificationId;
 
@@ -45,7 +50,7 @@ const refreshNotification =
 
 /** Posts the notification of a new moment, or adds its person to the current group's. */
 export const announceMoment = moment => (dispatch, getState) => {
-  const {id, connectionId, startAt} = moment;
+  const {connectionId, startAt} = moment;
   const state = getState();
   if (!selectProfile(state).notificationsEnabled || selectConnection(state, connectionId).isMuted) {
     return;
@@ -56,7 +61,9 @@ export const announceMoment = moment => (dispatch, getState) => {
       selectNotificationId(state, other) !== null &&
       Math.abs(startAt - other.startAt) <= GROUP_WINDOW_MS,
   );
-  const notificationId = groupMoment ? selectNotificationId(state, groupMoment) : `moment-${id}`;
+  const notificationId = groupMoment
+    ? selectNotificationId(state, groupMoment)
+    : getOwnNotificationId(moment);
   dispatch(momentSaved({moment: {...moment, notifiedAt: startAt}}));
   dispatch(presenceChanged({connectionId, changes: {notificationId}}));
   dispatch(refreshNotification(notificationId, {isSilent: groupMoment !== undefined}));
@@ -69,4 +76,17 @@ export const withdrawMomentNotification = connectionId => (dispatch, getState) =
     dispatch(presenceChanged({connectionId, changes: {notificationId: null}}));
     dispatch(refreshNotification(notificationId, {isSilent: true}));
   }
+};
+
+/** Cancels the notifications that `moments` started, except one that a current group still uses. */
+export const cancelMomentNotifications = moments => (dispatch, getState) => {
+  const state = getState();
+  const currentIds = selectCurrentMoments(state).map(moment => selectNotificationId(state, moment));
+  moments
+    .filter(moment => moment.notifiedAt !== null)
+    .sort(compareByStart)
+    .slice(-MAX_TRAY_COUNT)
+    .map(getOwnNotificationId)
+    .filter(id => !currentIds.includes(id))
+    .forEach(id => dispatch(cancelNotification(id)));
 };
