@@ -1,26 +1,25 @@
 export const compareByStart = (first, second) => first.startAt - second.startAt;
 
-/** Returns the length of the union of the intervals of `moments`, ordered by `startAt`. */
-export const getUnionDurationMs = moments => {
+/**
+ * Summarizes a non-empty array of moments that is ordered by `startAt`. `durationMs` is the length
+ * of the union of their intervals. A launch runs this over the whole history.
+ */
+export const summarizeMoments = moments => {
   let durationMs = 0;
-  let coveredUntil = -Infinity;
-  for (const {startAt, lastSeenAt} of moments) {
-    if (lastSeenAt > coveredUntil) {
-      durationMs += lastSeenAt - Math.max(startAt, coveredUntil);
-      coveredUntil = lastSeenAt;
+  let endAt = -Infinity;
+  for (let index = 0; index < moments.length; index += 1) {
+    const {startAt, lastSeenAt} = moments[index];
+    if (lastSeenAt > endAt) {
+      durationMs += lastSeenAt - (startAt > endAt ? startAt : endAt);
+      endAt = lastSeenAt;
     }
   }
-  return durationMs;
+  return {moments, momentCount: moments.length, durationMs, startAt: moments[0].startAt, endAt};
 };
 
-/** Summarizes a non-empty array of moments that is ordered by `startAt`. */
-export const summarizeMoments = moments => ({
-  moments,
-  momentCount: moments.length,
-  durationMs: getUnionDurationMs(moments),
-  startAt: moments[0].startAt,
-  endAt: moments.reduce((endAt, moment) => Math.max(endAt, moment.lastSeenAt), -Infinity),
-});
+/** Returns the length of the union of the intervals of `moments`, ordered by `startAt`. */
+export const getUnionDurationMs = moments =>
+  moments.length > 0 ? summarizeMoments(moments).durationMs : 0;
 
 const groupOverlappingSummaries = summaries => {
   const groups = [];

@@ -19,10 +19,12 @@ const indexMomentsById = weakMapMemoize(
 );
 
 export const selectMoment = createSelector(
-  [selectMomentsByMonth, selectMonthKeys, (state, momentId) => momentId],
-  (months, monthKeys, momentId) => {
-    const monthKey = monthKeys.find(key => indexMomentsById(months[key]).has(momentId));
-    return monthKey ? indexMomentsById(months[monthKey]).get(momentId) : null;
+  [selectMomentsByMonth, (state, momentId) => momentId],
+  (months, momentId) => {
+    const month = Object.values(months).findLast(moments =>
+      indexMomentsById(moments).has(momentId),
+    );
+    return month ? indexMomentsById(month).get(momentId) : null;
   },
 );
 
