@@ -1,7 +1,6 @@
 import {formatCount} from '../../domain/format';
 import BottomSheet from '../components/BottomSheet';
-import ListCard from '../components/ListCard';
-import MomentChoiceRow from './MomentChoiceRow';
+import MomentChoiceList from './MomentChoiceList';
 
 /** See useOpenMoments. */
 const MomentChoiceSheet = ({choice, onChoose, onClose}) =>
@@ -12,11 +11,7 @@ const MomentChoiceSheet = ({choice, onChoose, onClose}) =>
       subtitle={formatCount(choice.moments.length, 'moment')}
       onClose={onClose}
     >
-      <ListCard>
-        {choice.moments.map(moment => (
-          <MomentChoiceRow key={moment.id} moment={moment} onPress={() => onChoose(moment)} />
-        ))}
-      </ListCard>
+      <MomentChoiceList moments={choice.moments} onChoose={onChoose} />
     </BottomSheet>
   );
 

@@ -130,3 +130,15 @@ test("mounts few of a month's 600 photos", async () => {
   expect(mountedCount).toBeGreaterThan(9);
   expect(mountedCount).toBeLessThan(100);
 });
+
+test('a choice among more than 20 moments shows the rest on request', async () => {
+  for (let minute = 10; minute < 31; minute += 1) {
+    app.addMoment({connectionId, startAt: `2026-10-10T12:${minute}Z`, durationMs: MINUTE_MS});
+  }
+  await openBook();
+  await press(/October 10, 2026, 21 moments/);
+  expect(screen.getAllByRole('button', {name: /Maya/})).toHaveLength(20);
+  await press('Show more');
+
+  expect(screen.getAllByRole('button', {name: /Maya/})).toHaveLength(21);
+});

@@ -1,17 +1,15 @@
 // Writes contact sheets of exported posters: one column for each style, one row for each variant.
+// They are for visual review, so `npm run test:browser` does not match this directory.
 import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {connectionChanged} from '../../src/redux/connections/slice';
-import {momentSaved} from '../../src/redux/moments/slice';
-import {openPreview} from '../browser/harness/openPreview';
-import {savePoster} from '../browser/savePoster';
+import {connectionChanged} from '../../../src/redux/connections/slice';
+import {momentSaved} from '../../../src/redux/moments/slice';
+import {openPreview} from '../../browser/harness/openPreview';
+import {savePoster} from '../../browser/savePoster';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../build/screenshots');
 const STYLE_NAMES = ['Classic', 'Cover', 'Scrapbook', 'Midnight', 'Calendar'];
 const MONTH_KEY = '2026-09';
-
-// The sheets only serve the eye, so `npm run test:browser` leaves them out.
-const testSheet = globalThis.SAVES_SCREENSHOTS ? test : test.skip;
 
 /** Runs in the page. Takes rows of PNG images as base64, and returns them as one. */
 const drawSheet = async rows => {
@@ -66,53 +64,41 @@ const writeSheet = async (phone, name, {toggleNames, photoCounts}) => {
   await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.png`), sheet, 'base64');
 };
 
-testSheet(
-  'every style with 0, 1, 3 and 6 photos',
-  async () => {
-    const {phoneA} = await openPreview({data: 'sample'});
+test('every style with 0, 1, 3 and 6 photos', async () => {
+  const {phoneA} = await openPreview({data: 'sample'});
 
-    await writeSheet(phoneA, 'poster-styles', {
-      toggleNames: ['Notes', 'Places', 'Name'],
-      photoCounts: [6, 3, 1, 0],
-    });
-  },
-  300_000,
-);
+  await writeSheet(phoneA, 'poster-styles', {
+    toggleNames: ['Notes', 'Places', 'Name'],
+    photoCounts: [6, 3, 1, 0],
+  });
+}, 300_000);
 
-testSheet(
-  'every style with photos alone',
-  async () => {
-    const {phoneA} = await openPreview({data: 'sample'});
+test('every style with photos alone', async () => {
+  const {phoneA} = await openPreview({data: 'sample'});
 
-    await writeSheet(phoneA, 'poster-styles-bare', {
-      toggleNames: ['Stats'],
-      photoCounts: [5, 4, 2, 0],
-    });
-  },
-  300_000,
-);
+  await writeSheet(phoneA, 'poster-styles-bare', {
+    toggleNames: ['Stats'],
+    photoCounts: [5, 4, 2, 0],
+  });
+}, 300_000);
 
-testSheet(
-  'every style with the longest names and note',
-  async () => {
-    const {phoneA} = await openPreview({data: 'sample'});
-    const {connections, moments} = await phoneA.getState();
-    const note = 'We walked the whole length of the harbor and talked about nothing much. '
-      .repeat(7)
-      .slice(0, 500);
-    for (const connectionId of Object.keys(connections)) {
-      await phoneA.dispatch(
-        connectionChanged({connectionId, changes: {nickname: 'Wilhelmina Montgomery-Whitlock'}}),
-      );
-    }
+test('every style with the longest names and note', async () => {
+  const {phoneA} = await openPreview({data: 'sample'});
+  const {connections, moments} = await phoneA.getState();
+  const note = 'We walked the whole length of the harbor and talked about nothing much. '
+    .repeat(7)
+    .slice(0, 500);
+  for (const connectionId of Object.keys(connections)) {
     await phoneA.dispatch(
-      momentSaved({moment: {...moments[MONTH_KEY].at(-1), note, favorite: true}}),
+      connectionChanged({connectionId, changes: {nickname: 'Wilhelmina Montgomery-Whitlock'}}),
     );
+  }
+  await phoneA.dispatch(
+    momentSaved({moment: {...moments[MONTH_KEY].at(-1), note, favorite: true}}),
+  );
 
-    await writeSheet(phoneA, 'poster-styles-long', {
-      toggleNames: ['Notes', 'Places', 'Name'],
-      photoCounts: [6, 2],
-    });
-  },
-  300_000,
-);
+  await writeSheet(phoneA, 'poster-styles-long', {
+    toggleNames: ['Notes', 'Places', 'Name'],
+    photoCounts: [6, 2],
+  });
+}, 300_000);
