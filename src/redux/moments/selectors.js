@@ -14,9 +14,11 @@ export const selectMonthKeys = createSelector([selectMomentsByMonth], months =>
   Object.keys(months).sort().reverse(),
 );
 
-const indexMomentsById = weakMapMemoize(
-  moments => new Map(moments.map(moment => [moment.id, moment])),
-);
+const indexMomentsById = weakMapMemoize(moments => {
+  const momentsById = new Map();
+  moments.forEach(moment => momentsById.set(moment.id, moment));
+  return momentsById;
+});
 
 export const selectMoment = createSelector(
   [selectMomentsByMonth, (state, momentId) => momentId],
