@@ -1,8 +1,10 @@
-import {selectMoment} from '../moments/selectors';
+import {createSelector} from '@reduxjs/toolkit';
+import {selectMemoryItems} from '../memories/selectors';
 
 export const selectHighlight = state => state.highlight;
 
-export const selectHighlightMoment = state => {
-  const momentId = selectHighlight(state)?.momentId;
-  return momentId ? selectMoment(state, momentId) : null;
-};
+// Searching the Memories list is cheaper than indexing every month back to an old moment.
+export const selectHighlightMoment = createSelector(
+  [selectMemoryItems, state => selectHighlight(state)?.momentId ?? null],
+  (items, momentId) => items.find(item => item.id === momentId) ?? null,
+);
